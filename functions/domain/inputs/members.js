@@ -1,0 +1,30 @@
+import { object } from 'yup';
+import { amount, choice, date, email, flag, id, line, list, optional, rule } from './fields.js';
+
+export const ROLES = ['staff', 'manager'];
+
+export const LARGEST_AMOUNT = 1_000_000_000;
+
+export const payInput = object({
+  from: date(),
+  hourly_rate: amount(0, LARGEST_AMOUNT),
+  base_salary: optional(amount(0.01, LARGEST_AMOUNT)),
+});
+
+const hasOnePerDate = (pay) => new Set(pay.map((entry) => entry?.from)).size === pay.length;
+
+export const memberInput = object({
+  id: id(),
+  name: line(100),
+  email: email(),
+  role: choice(ROLES),
+  branch_id: optional(id()),
+  device_lock: flag(),
+  joined: date(),
+  left: optional(date()).test(rule('leftBeforeJoining', (left, { joined }) => left >= joined)),
+  pay: list(payInput, 200).min(1).test(rule('onePayPerDate', hasOnePerDate)),
+});
+
+export const leavingInput = object({ id: id(), left: date() });
+
+export const rejoiningInput = object({ id: id(), joined: date() });
