@@ -1,0 +1,67 @@
+import { anyone, managers } from '../core/access.js';
+import { readAll } from '../core/documents.js';
+import { transact } from '../core/transaction.js';
+import { passwordByCodeInput } from '../domain/inputs/accounts.js';
+import { idInput } from '../domain/inputs/common.js';
+import { Refusal, refuse } from '../domain/refusal.js';
+import { claimLogin, findLogin, findMembership, memberRef, nullOn, tieLogin } from './logins.js';
+import { issueCode, redeemCode, refuseCode, sendMail } from './mailedCodes.js';
+
+const awaitsLogin = (member) => member.active && member.auth_user_id === null;
+
+async function invite(context, { id, name, email, language }) {
+  const { appUrl, auth, caller, company, docs, now } = context;
+  // With no password, this login only keeps a stranger from opening one under the address.
+  await auth.createUser({ email }).catch(nullOn('auth/email-already-exists'));
+  const grant = { company_id: company.id, member_id: id };
+  const code = await issueCode(context, { email, purpose: 'invitation', scope: company.id, grant });
+  const link = `${appUrl()}/invitation?${new URLSearchParams({ email })}`;
+  const values = { name, code, link, company: company.name, manager: caller.name };
+  await sendMail(context, { to: email, language, kind: 'invitation', values });
+  await docs.members.doc(id).update({ invited_at: now });
+}
+
+/** For a member who is already saved: gives 'sent', or the code of what went wrong. */
+export async function tryToInvite(context, member) {
+  try {
+    await invite(context, member);
+    return 'sent';
+  } catch (error) {
+    if (error instanceof Refusal) return error.code;
+    throw error;
+  }
+}
+
+export const resendInvitation = {
+  access: managers,
+  input: idInput,
+  async handle(context) {
+    const [member] = await readAll(context.db, context.docs.members.doc(context.input.id));
+    if (!member) refuse('not-found');
+    if (!awaitsLogin(member)) refuse('nothing-to-invite');
+    await invite(context, member);
+  },
+};
+
+export const acceptInvitation = {
+  access: anyone,
+  input: passwordByCodeInput,
+  async handle(context) {
+    const { auth, db, input } = context;
+    const existing = await findLogin(auth, input.email);
+    const checkStillOpen = async (txn, claims) => {
+      const member = await txn.readExisting(memberRef(db, claims));
+      if (!awaitsLogin(member) || member.email !== input.email) refuseCode();
+      const elsewhere = existing && (await findMembership(txn, db, existing.uid));
+      if (elsewhere?.member.active) refuse('member-elsewhere');
+    };
+
+    const claims = await redeemCode(context, { ...input, purpose: 'invitation' }, checkStillOpen);
+    const { uid } = await claimLogin(auth, existing, input);
+    await transact(db, async (txn) => {
+      await checkStillOpen(txn, claims);
+      tieLogin(txn, db, uid, claims);
+    });
+    await auth.setCustomUserClaims(uid, claims);
+  },
+};

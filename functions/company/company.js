@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import { findMembership, tieLogin } from '../accounts/logins.js';
+import { managers, people } from '../core/access.js';
+import { companyDocs } from '../core/documents.js';
+import { transact } from '../core/transaction.js';
+import { companySettingsInput, newCompanyInput } from '../domain/inputs/company.js';
+import { newMember } from '../domain/members.js';
+import { refuse } from '../domain/refusal.js';
+import { dateAt } from '../domain/time.js';
+
+const DEFAULT_SETTINGS = { overtime_multiplier: 1.5 };
+
+function found(txn, { db, input, now, token }) {
+  const { manager_name: name, language, ...settings } = input;
+  const claims = { company_id: randomUUID(), member_id: randomUUID() };
+  const docs = companyDocs(db, claims.company_id);
+  const joined = dateAt(now, settings.timezone);
+
+  txn.set(docs.company, { ...DEFAULT_SETTINGS, ...settings, locked_months: [], created_at: now });
+  txn.set(
+    docs.members.doc(claims.member_id),
+    newMember({ name, email: token.email, role: 'manager', language, joined }),
+  );
+  tieLogin(txn, db, token.uid, claims);
+  return claims;
+}
+
+export const createCompany = {
+  access: people,
+  input: newCompanyInput,
+  async handle(context) {
+    const { auth, db, token } = context;
+    if (!token.email_verified) refuse('email-unconfirmed');
+    const claims = await transact(db, async (txn) => {
+      // One login has one company, so a second call finishes the first.
+      const membership = await findMembership(txn, db, token.uid);
+      return membership?.member.active ? membership.claims : found(txn, context);
+    });
+    await auth.setCustomUserClaims(token.uid, claims);
+    return claims;
+  },
+};
+
+async function hasTimeRecords(txn, { sessions, shifts }) {
+  const answers = await Promise.all([sessions, shifts].map((records) => txn.exists(records)));
+  return answers.includes(true);
+}
+
+export const saveCompanySettings = {
+  access: managers,
+  input: companySettingsInput,
+  handle: ({ db, docs, input }) =>
+    transact(db, async (txn) => {
+      const company = await txn.readExisting(docs.company);
+      if (input.timezone !== company.timezone && (await hasTimeRecords(txn, docs))) {
+        refuse('timezone-fixed', { field: 'timezone' });
+      }
+      txn.patch(docs.company, input);
+    }),
+};

@@ -1,0 +1,36 @@
+import { createHash } from 'node:crypto';
+
+const COMPANY_COLLECTIONS = [
+  'branches',
+  'kiosks',
+  'members',
+  'presence',
+  'sessions',
+  'shifts',
+  'timesheets',
+];
+
+/** A company's data lives under its own document, so another company's id finds nothing. */
+export function companyDocs(db, companyId) {
+  const company = db.collection('companies').doc(companyId);
+  const collections = COMPANY_COLLECTIONS.map((name) => [name, company.collection(name)]);
+  return { company, ...Object.fromEntries(collections) };
+}
+
+export const digest = (text) => createHash('sha256').update(text).digest('hex');
+
+/** What only the server reads. */
+export const serverDocs = (db) => ({
+  login: (uid) => db.collection('logins').doc(uid),
+  mailedCodes: (email) => db.collection('mailedCodes').doc(digest(email)),
+  kioskSecret: (kioskId) => db.collection('kioskSecrets').doc(kioskId),
+  pairingCode: (code) => db.collection('pairingCodes').doc(digest(code)),
+  pairingGuesses: (address) => db.collection('pairingGuesses').doc(digest(address)),
+});
+
+export const recordOf = (snapshot) =>
+  snapshot.exists ? { ...snapshot.data(), id: snapshot.id } : null;
+
+export const readAll = async (source, ...refs) => (await source.getAll(...refs)).map(recordOf);
+
+export const findAll = async (query) => (await query.get()).docs.map(recordOf);

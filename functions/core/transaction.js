@@ -1,0 +1,85 @@
+import { uniqBy } from 'es-toolkit';
+import { refuse } from '../domain/refusal.js';
+import { readAll, recordOf } from './documents.js';
+
+/**
+ * A Firestore transaction that remembers its reads and holds its writes until the end. A handler
+ * can fetch all it needs in one round trip, then call shared steps that read and write freely.
+ */
+class Transaction {
+  #native;
+  #known = new Map();
+  #writes = new Map();
+  followUps = [];
+
+  constructor(native) {
+    this.#native = native;
+  }
+
+  /** Gives each record with this transaction's own writes applied, or null. */
+  async read(...refs) {
+    const unknown = uniqBy(refs, (ref) => ref.path).filter((ref) => !this.#known.has(ref.path));
+    if (unknown.length > 0) {
+      const records = await readAll(this.#native, ...unknown);
+      unknown.forEach((ref, index) => this.#known.set(ref.path, records[index]));
+    }
+    return refs.map((ref) => this.#current(ref));
+  }
+
+  async readExisting(ref) {
+    const [record] = await this.read(ref);
+    return record ?? refuse('not-found');
+  }
+
+  async find(query) {
+    return (await this.#native.get(query)).docs.map(recordOf);
+  }
+
+  async exists(query) {
+    return (await this.find(query.select().limit(1))).length > 0;
+  }
+
+  set(ref, { id, ...fields }) {
+    this.#writes.set(ref.path, { ref, fields, whole: true });
+  }
+
+  /** Replaces the given top-level fields and leaves the others. */
+  patch(ref, fields) {
+    const earlier = this.#writes.get(ref.path);
+    this.#writes.set(ref.path, { ...earlier, ref, fields: { ...earlier?.fields, ...fields } });
+  }
+
+  delete(ref) {
+    this.#writes.set(ref.path, { ref, fields: null, whole: true });
+  }
+
+  afterCommit(followUp) {
+    this.followUps.push(followUp);
+  }
+
+  flush() {
+    for (const { ref, fields, whole } of this.#writes.values()) {
+      if (fields === null) this.#native.delete(ref);
+      else this.#native.set(ref, fields, whole ? {} : { mergeFields: Object.keys(fields) });
+    }
+  }
+
+  #current(ref) {
+    const stored = this.#known.get(ref.path);
+    const write = this.#writes.get(ref.path);
+    if (!write) return stored;
+    return write.fields && { ...(write.whole ? {} : stored), ...write.fields, id: ref.id };
+  }
+}
+
+/** Runs `work(txn)`, perhaps several times. If it throws, nothing is written. */
+export async function transact(db, work) {
+  const { result, followUps } = await db.runTransaction(async (native) => {
+    const txn = new Transaction(native);
+    const outcome = { result: await work(txn), followUps: txn.followUps };
+    txn.flush();
+    return outcome;
+  });
+  await Promise.all(followUps.map((followUp) => followUp()));
+  return result;
+}

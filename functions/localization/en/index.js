@@ -1,0 +1,1 @@
+export { default as mail } from './mail.js';

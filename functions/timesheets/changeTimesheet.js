@@ -1,0 +1,105 @@
+import { isEqual, keyBy, pick, union, uniq } from 'es-toolkit';
+import { monthOf } from '../domain/calendar.js';
+import { autoCloseTime, closeForgotten } from '../domain/hours/autoClose.js';
+import { refuse } from '../domain/refusal.js';
+import { isOpen } from '../domain/spans.js';
+import { dateAt, DAY } from '../domain/time.js';
+import {
+  calculate,
+  EMPTY_TIMESHEET,
+  recordsOf,
+  splitByMonth,
+  withinMonth,
+} from '../domain/timesheet.js';
+import { packTimesheet, timesheetId, unpackTimesheet } from '../domain/timesheetFormat.js';
+
+// How far a record can bear on another, in any time zone: a 24-hour shift and what joins it.
+const REACH = 3 * DAY;
+// Keeps a month well inside Firestore's 1 MiB a document.
+const MOST_SESSIONS = 1000;
+
+const monthsAround = (instants) =>
+  uniq(
+    instants
+      .flatMap((instant) => [instant - REACH, instant + REACH])
+      .map((instant) => monthOf(dateAt(instant, 'UTC'))),
+  );
+
+const timesheetRef = (docs, memberId, month) => docs.timesheets.doc(timesheetId(memberId, month));
+
+/** What `changeTimesheet` will read, for a caller who wants it all in one round trip. */
+export const timesheetReads = (docs, { memberId, around }) => [
+  docs.company,
+  docs.presence.doc(memberId),
+  ...monthsAround(around).map((month) => timesheetRef(docs, memberId, month)),
+];
+
+function writeRecords(txn, collection, memberId, before, after) {
+  const earlier = keyBy(before, (record) => record.id);
+  for (const record of after) {
+    if (!isEqual(earlier[record.id], record)) {
+      txn.patch(collection.doc(record.id), { ...record, member_id: memberId });
+    }
+    delete earlier[record.id];
+  }
+  for (const id of Object.keys(earlier)) txn.delete(collection.doc(id));
+}
+
+function writePresence(txn, ref, stored, { sessions, shifts }) {
+  const session = sessions.find(isOpen);
+  const presence = {
+    open: session ? pick(session, ['id', 'check_in', 'date', 'branch_id', 'late_minutes']) : null,
+    auto_close_at: session ? autoCloseTime(session, shifts) : null,
+  };
+  const before = { open: stored?.open ?? null, auto_close_at: stored?.auto_close_at ?? null };
+  if (!isEqual(before, presence)) txn.patch(ref, presence);
+}
+
+function writeMonth(txn, company, { ref, memberId, month, stored, before }, after) {
+  const packed = packTimesheet(after);
+  if (isEqual(packed, pick(stored ?? packTimesheet(before), Object.keys(packed)))) return;
+  if (after.sessions.length > MOST_SESSIONS) refuse('too-many-sessions');
+
+  // A month also holds a few of its neighbours' records, which are not its to lock.
+  const isTouched = !isEqual(withinMonth(before, month), withinMonth(after, month));
+  if (isTouched && company.locked_months.includes(month)) refuse('month-locked', { month });
+  const revision = (stored?.revision ?? 0) + Number(isTouched);
+  txn.set(ref, { ...packed, member_id: memberId, month, revision });
+}
+
+/**
+ * The one way that sessions, shifts and approved leave change. `change(records)` is pure, and gets
+ * the member's records near the instants in `around`, with forgotten sessions closed. Its result
+ * is recalculated and written with every figure that it touches, and given back.
+ */
+export async function changeTimesheet(txn, { docs, now }, { memberId, around }, change) {
+  const [company, presence] = await txn.read(...timesheetReads(docs, { memberId, around }));
+
+  async function applyTo(months) {
+    const refs = months.map((month) => timesheetRef(docs, memberId, month));
+    const loaded = (await txn.read(...refs)).map((stored, index) => {
+      const before = unpackTimesheet(stored);
+      return { ref: refs[index], memberId, month: months[index], stored, before };
+    });
+    const before = recordsOf(loaded.map((timesheet) => timesheet.before));
+    const changed = closeForgotten(change(closeForgotten(before, now)), now);
+    const after = calculate(changed, company.timezone);
+    const byMonth = splitByMonth(after);
+
+    // A long leave or work period can carry a change into a month that is not loaded yet.
+    const beyond = Object.keys(byMonth).filter((month) => !months.includes(month));
+    if (beyond.length > 0) {
+      const earlier = splitByMonth(calculate(before, company.timezone));
+      const reached = beyond.filter((month) => !isEqual(earlier[month], byMonth[month]));
+      if (reached.length > 0) return applyTo(union(months, reached));
+    }
+
+    for (const one of loaded) writeMonth(txn, company, one, byMonth[one.month] ?? EMPTY_TIMESHEET);
+    writeRecords(txn, docs.sessions, memberId, before.sessions, after.sessions);
+    writeRecords(txn, docs.shifts, memberId, before.shifts, after.shifts);
+    writePresence(txn, docs.presence.doc(memberId), presence, after);
+    return after;
+  }
+
+  return applyTo(monthsAround(presence?.open ? [...around, presence.open.check_in] : around));
+}
