@@ -1,0 +1,18 @@
+import { ProgressBar } from 'react-native-paper';
+import { Stack } from './Stack';
+import { Text } from './Text';
+
+const BAR = { height: 6, borderRadius: 3 };
+
+export function Meter({ share, label }) {
+  return (
+    <Stack gap="sm">
+      <Stack style={BAR}>
+        <ProgressBar aria-label={label} progress={share} style={BAR} />
+      </Stack>
+      <Text type="detail" color="muted" align="center">
+        {label}
+      </Text>
+    </Stack>
+  );
+}

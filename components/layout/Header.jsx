@@ -1,0 +1,36 @@
+import { useRoute } from '@react-navigation/native';
+import { DESTINATIONS, TABS } from '../../constants/destinations';
+import { SIZE, SPACE } from '../../constants/theme';
+import { useGo, useIsDesk, useWords } from '../../hooks/common';
+import { Button, IconButton, Inline, Spinner, Stack, Text } from '../common';
+
+export function Header({ title, action, isRefreshing }) {
+  const { t } = useWords();
+  const { name } = useRoute();
+  const go = useGo();
+  const isDesk = useIsDesk();
+  const hasBack = !(name in (isDesk ? DESTINATIONS : TABS));
+  const side = !isDesk && { width: SIZE.touch };
+  const Action = isDesk ? Button : IconButton;
+
+  return (
+    <Inline
+      style={{ minHeight: isDesk ? 80 : SIZE.row, paddingHorizontal: isDesk ? SPACE.lg : SPACE.md }}
+    >
+      {hasBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={go.back} />}
+      {!hasBack && !isDesk && <Stack style={side} />}
+      <Inline grow justify={isDesk ? 'flex-start' : 'center'}>
+        <Text
+          type={isDesk ? 'title' : 'heading'}
+          role="heading"
+          numberOfLines={2}
+          style={{ flexShrink: 1 }}
+        >
+          {title ?? t(`screens.${name}`)}
+        </Text>
+        {isRefreshing && <Spinner />}
+      </Inline>
+      <Stack style={side}>{action && <Action {...action} />}</Stack>
+    </Inline>
+  );
+}

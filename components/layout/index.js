@@ -1,0 +1,6 @@
+export * from './Backdrop';
+export * from './DoorScreen';
+export * from './ListScreen';
+export * from './Loaded';
+export * from './RecordScreen';
+export * from './Screen';

@@ -1,0 +1,3 @@
+import { useSelector } from 'react-redux';
+
+export const useAccount = () => useSelector((state) => state.session.account);

@@ -1,0 +1,8 @@
+import { useWindowDimensions } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { SIZE } from '../../constants/theme';
+
+/** `{ dark, colors, tones, shadows }` of the appearance in use. */
+export const useLook = () => useTheme().look;
+
+export const useIsDesk = () => useWindowDimensions().width >= SIZE.desk;

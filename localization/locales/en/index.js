@@ -1,0 +1,14 @@
+export { default as account } from './account.json';
+export { default as branches } from './branches.json';
+export { default as common } from './common.json';
+export { default as company } from './company.json';
+export { default as history } from './history.json';
+export { default as kiosk } from './kiosk.json';
+export { default as manage } from './manage.json';
+export { default as problems } from './problems.json';
+export { default as profile } from './profile.json';
+export { default as refusals } from './refusals.json';
+export { default as scan } from './scan.json';
+export { default as screens } from './screens.json';
+export { default as staff } from './staff.json';
+export { default as today } from './today.json';

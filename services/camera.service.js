@@ -1,0 +1,8 @@
+import { Camera } from 'expo-camera';
+
+export { prepareQrDecoder } from './qrDecoder.service';
+
+export const cameraPermission = {
+  get: () => Camera.getCameraPermissionsAsync(),
+  request: () => Camera.requestCameraPermissionsAsync(),
+};

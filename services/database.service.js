@@ -1,0 +1,59 @@
+import {
+  collection,
+  doc,
+  limit,
+  onSnapshot,
+  orderBy,
+  query,
+  setDoc,
+  where,
+} from 'firebase/firestore';
+
+const recordOf = (snapshot) => (snapshot.exists() ? { ...snapshot.data(), id: snapshot.id } : null);
+
+function targetOf(db, source) {
+  if (source.document) return doc(db, source.document);
+  return query(
+    collection(db, source.collection),
+    ...(source.where ?? []).map((condition) => where(...condition)),
+    ...(source.orderBy ? [orderBy(...source.orderBy)] : []),
+    ...(source.limit ? [limit(source.limit)] : []),
+  );
+}
+
+/** Gives the same object for a record until it changes, so that only its row is drawn again. */
+function listReader() {
+  const records = new Map();
+  return (snapshot) => {
+    for (const change of snapshot.docChanges()) {
+      if (change.type === 'removed') records.delete(change.doc.id);
+      else records.set(change.doc.id, recordOf(change.doc));
+    }
+    return snapshot.docs.map(({ id }) => records.get(id));
+  };
+}
+
+export const createDatabaseService = (db) => ({
+  /** Reports `{ status: 'live', data }`, or `{ status }` alone when there is nothing new to show. */
+  watch(source, report) {
+    const read = source.document ? recordOf : listReader();
+    let wasLive = false;
+    return onSnapshot(
+      targetOf(db, source),
+      { includeMetadataChanges: true },
+      (snapshot) => {
+        const data = read(snapshot);
+        // A first answer from the cache is the part that other listeners hold, unless it is empty:
+        // the SDK gives an empty one only when it cannot reach the server.
+        if (!snapshot.metadata.fromCache) report({ status: 'live', data });
+        else if (wasLive || data === null || snapshot.empty) report({ status: 'offline' });
+        wasLive ||= !snapshot.metadata.fromCache;
+      },
+      (error) =>
+        report({ status: error.code === 'permission-denied' ? 'denied' : 'failed', error }),
+    );
+  },
+
+  /** For the few harmless fields that the rules let a member write on their own documents. */
+  write: (source, fields) => setDoc(doc(db, source.document), fields, { merge: true }),
+});

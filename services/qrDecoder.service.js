@@ -1,0 +1,2 @@
+/** A phone's decoder is built in. Only browsers have one to load. */
+export function prepareQrDecoder() {}

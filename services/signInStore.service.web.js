@@ -1,0 +1,1 @@
+export { indexedDBLocalPersistence as signInStore } from 'firebase/auth';
