@@ -15,7 +15,7 @@ async function invite(context, { id, name, email, language }) {
   await auth.createUser({ email }).catch(nullOn('auth/email-already-exists'));
   const grant = { company_id: company.id, member_id: id };
   const code = await issueCode(context, { email, purpose: 'invitation', scope: company.id, grant });
-  const link = `${appUrl()}/invitation?${new URLSearchParams({ email })}`;
+  const link = `${appUrl()}/accept-invitation?${new URLSearchParams({ email })}`;
   const values = { name, code, link, company: company.name, manager: caller.name };
   await sendMail(context, { to: email, language, kind: 'invitation', values });
   await docs.members.doc(id).update({ invited_at: now });

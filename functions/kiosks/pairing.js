@@ -27,7 +27,7 @@ export const issuePairingCode = {
       const codeRef = serverDocs(db).pairingCode(code);
       txn.set(codeRef, { kiosk_id: id, ...lastingFrom(now) });
       txn.patch(serverDocs(db).kioskSecret(id), { pairing_id: codeRef.id });
-      return { code, expires_at: now + LIFETIME };
+      return { code, issued_at: now, expires_at: now + LIFETIME };
     }),
 };
 

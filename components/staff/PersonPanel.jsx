@@ -1,0 +1,23 @@
+import { useMembership, useWords } from '../../hooks/common';
+import { memberPills } from '../../utils/memberPills';
+import { Inline, Monogram, Panel, Pills, Stack, Text } from '../common';
+
+export function PersonPanel({ member }) {
+  const words = useWords();
+  const { company, branchName } = useMembership();
+  const workplace = { icon: 'storefront', label: branchName(member.branch_id) ?? company.name };
+  return (
+    <Panel>
+      <Inline gap="md" align="flex-start">
+        <Monogram large name={member.name} />
+        <Stack grow gap="xs">
+          <Text type="heading">{member.name}</Text>
+          <Text type="detail" color="muted">
+            {member.email}
+          </Text>
+          <Pills pills={[workplace, ...memberPills(member, words)]} />
+        </Stack>
+      </Inline>
+    </Panel>
+  );
+}

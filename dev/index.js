@@ -1,0 +1,22 @@
+// The dev entry of the app: the real app, pointed at the emulators and handed the stand-ins.
+import { registerRootComponent } from 'expo';
+import { connectAuthEmulator } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFunctionsEmulator } from 'firebase/functions';
+import { App } from '../App';
+import { createBackend } from '../services/backend.service';
+import { connectFirebase } from '../services/firebase.service';
+import { PROJECT_ID, REGION } from './addresses';
+import { offerSampleCamera } from './app/sampleCamera';
+import { host, ports } from './app/stackAddress';
+
+const firebase = connectFirebase({ projectId: PROJECT_ID, apiKey: 'any', region: REGION });
+connectAuthEmulator(firebase.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
+connectFirestoreEmulator(firebase.db, host, ports.firestore);
+connectFunctionsEmulator(firebase.functions, host, ports.functions);
+
+offerSampleCamera();
+
+const adapters = { backend: createBackend(firebase) };
+
+registerRootComponent(() => <App adapters={adapters} />);

@@ -1,0 +1,27 @@
+import { useMemo, useState } from 'react';
+import { byName, search } from '../../utils/search';
+import { useLive, useMembership } from '../common';
+
+/** Every member by name, leavers too. */
+export function useMembers() {
+  const live = useLive(useMembership().sources.members());
+  const data = useMemo(() => live.data && byName(live.data), [live.data]);
+  return { ...live, data };
+}
+
+/** The search box and branch choice above a list of people, and the people that they leave. */
+export function usePeopleFilter(people) {
+  const [query, setQuery] = useState('');
+  const [branchId, setBranchId] = useState('');
+  const data = useMemo(() => {
+    const inBranch = people.data?.filter((person) => !branchId || person.branch_id === branchId);
+    return inBranch && search(inBranch, query, ({ name, email = '' }) => `${name} ${email}`);
+  }, [people.data, query, branchId]);
+
+  return {
+    query: { value: query, onChange: setQuery },
+    branch: { value: branchId, onChange: setBranchId },
+    isActive: Boolean(query || branchId),
+    people: { ...people, data },
+  };
+}

@@ -1,0 +1,4 @@
+export * from './History';
+export * from './Profile';
+export * from './Scan';
+export * from './Today';
