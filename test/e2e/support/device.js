@@ -1,0 +1,79 @@
+import { expect } from '@playwright/test';
+import { PASSWORD } from '../../../dev/sample/logins.js';
+import { APP_URL, PHONE } from './browser.js';
+
+/** Runs in the page: the camera films a canvas, on which a test can hold up a picture. */
+function installCamera() {
+  const canvas = Object.assign(document.createElement('canvas'), { width: 720, height: 720 });
+  const pen = canvas.getContext('2d');
+  const picture = new Image();
+  const draw = () => {
+    pen.fillStyle = 'dimgray';
+    pen.fillRect(0, 0, 720, 720);
+    if (picture.src) pen.drawImage(picture, 240, 190, 240, 240);
+  };
+  window.holdUp = (url) => {
+    picture.src = url;
+    return picture.decode().then(draw);
+  };
+  navigator.mediaDevices.getUserMedia = async () => {
+    const stream = canvas.captureStream();
+    const frames = setInterval(() => (stream.active ? draw() : clearInterval(frames)), 33);
+    return stream;
+  };
+}
+
+/** One phone, tablet or computer, with storage of its own, and the verbs to use it. */
+export async function openDevice(browser, faults, options) {
+  const context = await browser.newContext({
+    baseURL: APP_URL,
+    viewport: PHONE,
+    locale: 'en-GB',
+    // Far from the companies' zone, which every screen must use.
+    timezoneId: 'America/Los_Angeles',
+    permissions: ['camera', 'geolocation'],
+    geolocation: { latitude: 41, longitude: 29 },
+    ...options,
+  });
+  context.on('request', (request) => {
+    if (!['localhost', ''].includes(new URL(request.url()).hostname)) {
+      faults.push(`Outside request: ${request.url()}`);
+    }
+  });
+  const page = await context.newPage();
+  await page.addInitScript(installCamera);
+  page.on('pageerror', (error) => faults.push(error.stack || error.message));
+
+  const visible = (locator) => locator.filter({ visible: true });
+  const device = {
+    page,
+    context,
+    text: (text) => visible(page.getByText(text, { exact: true })),
+    field: (label) => visible(page.getByLabel(label, { exact: true })).last(),
+    button: (name) => page.getByRole('button', { name, exact: true }).last(),
+    sees: (text, wait) => expect(device.text(text).first()).toBeVisible(wait),
+    lacks: (text) => expect(device.text(text)).toHaveCount(0),
+    tap: (name) => device.button(name).click(),
+    tab: (name) => page.getByRole('tab', { name }).click(),
+    pick: (name) => page.getByRole('radio', { name }).first().click(),
+    tick: (name) => page.getByRole('checkbox', { name }).first().click(),
+    select: (label, option) => device.field(label).selectOption({ label: option }),
+    async fill(values) {
+      for (const [label, value] of Object.entries(values)) await device.field(label).fill(value);
+    },
+    async signIn({ email }, password = PASSWORD) {
+      await device.fill({ 'E-mail address': email, Password: password });
+      await device.tap('Sign in');
+      await device.lacks('Welcome back');
+      await expect(page.getByRole('heading').first()).toBeVisible();
+    },
+    photographCode: () => page.getByRole('img', { name: 'QR code' }).screenshot(),
+    holdUp: (png) =>
+      page.evaluate((url) => window.holdUp(url), `data:image/png;base64,${png.toString('base64')}`),
+    async scan(png) {
+      await device.holdUp(png);
+      await device.tap(/^Scan to check/);
+    },
+  };
+  return device;
+}
