@@ -7,12 +7,14 @@ function required(name) {
 
 export default ({ config }) => ({
   ...config,
+  android: { ...config.android, googleServicesFile: process.env.GOOGLE_SERVICES_FILE },
   extra: {
     firebase: {
       projectId: required('FIREBASE_PROJECT_ID'),
       apiKey: required('FIREBASE_API_KEY'),
       region: required('TALLYDOOR_REGION'),
     },
+    hasPushGateway: process.env.PUSH_GATEWAY === 'on',
     sentryDsn: process.env.SENTRY_DSN,
   },
 });

@@ -7,6 +7,7 @@ import { App } from '../App';
 import { createBackend } from '../services/backend.service';
 import { connectFirebase } from '../services/firebase.service';
 import { PROJECT_ID, REGION } from './addresses';
+import { createLocalPush } from './app/localPush';
 import { offerSampleCamera } from './app/sampleCamera';
 import { host, ports } from './app/stackAddress';
 
@@ -17,6 +18,6 @@ connectFunctionsEmulator(firebase.functions, host, ports.functions);
 
 offerSampleCamera();
 
-const adapters = { backend: createBackend(firebase) };
+const adapters = { backend: createBackend(firebase), push: createLocalPush() };
 
 registerRootComponent(() => <App adapters={adapters} />);

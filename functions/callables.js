@@ -11,3 +11,7 @@ export { revokeKiosk, saveKiosk } from './kiosks/kiosks.js';
 export { issuePairingCode, pairKiosk } from './kiosks/pairing.js';
 export { deactivateMember, rehireMember } from './members/leavers.js';
 export { resetDevice, saveMember } from './members/members.js';
+export { getMonthSummary } from './attendance/monthSummary.js';
+export { assignShifts, clearShifts, copyWeek } from './shifts/bulkShifts.js';
+export { deleteShift, saveShift } from './shifts/singleShift.js';
+export { deleteTemplate, saveTemplate } from './shifts/templates.js';

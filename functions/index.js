@@ -1,10 +1,11 @@
 // The production entry: makes the real adapters and hands them in.
-import { mapValues } from 'es-toolkit';
+import { mapValues, memoize } from 'es-toolkit';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { defineInt, defineJsonSecret, defineString } from 'firebase-functions/params';
 import { onSchedule } from 'firebase-functions/scheduler';
+import { createPushGateway } from './adapters/pushGateway.js';
 import { createSmtpMail } from './adapters/smtpMail.js';
 import { createServer } from './server.js';
 
@@ -13,6 +14,8 @@ const appUrl = defineString('APP_URL');
 const smtpHost = defineString('SMTP_HOST');
 const smtpPort = defineInt('SMTP_PORT', { default: 587 });
 const mailFrom = defineString('MAIL_FROM');
+const pushUrl = defineString('PUSH_GATEWAY_URL', { default: '' });
+const iosBundleId = defineString('IOS_BUNDLE_ID', { default: 'app.tallydoor' });
 const credentials = defineJsonSecret('CREDENTIALS');
 
 function required(name, value) {
@@ -33,6 +36,15 @@ const smtpMail = () =>
     password: credential('smtp_password'),
   });
 
+const pushGateway = memoize(() =>
+  createPushGateway({
+    url: setting(pushUrl),
+    iosTopic: setting(iosBundleId),
+    user: credential('push_user'),
+    password: credential('push_password'),
+  }),
+);
+
 const app = initializeApp();
 const options = { region, secrets: [credentials], memory: '512MiB' };
 
@@ -42,6 +54,7 @@ const server = createServer(
     auth: getAuth(app),
     clock: Date,
     mail: { send: (message) => smtpMail().send(message) },
+    push: { send: (...push) => pushUrl.value() && pushGateway().send(...push) },
     appUrl: () => setting(appUrl),
   },
   options,

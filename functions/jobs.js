@@ -1,2 +1,7 @@
 // Every scheduled job. Each is `job({ ...adapters, now })`, and safe to run twice or late.
+export {
+  closeForgottenSessions,
+  reportAbsences,
+  sendReminders,
+} from './attendance/attendanceJobs.js';
 export { deactivateLeavers } from './members/leavers.js';

@@ -1,4 +1,4 @@
-// Serves what the stand-ins hold: the mailbox, and a picture of the sample kiosk's screen.
+// Serves what the stand-ins hold: the mailbox, the pushes, and a picture of the sample kiosk's screen.
 import { once } from 'node:events';
 import { readAll, serverDocs } from '@tallydoor/functions/core/documents.js';
 import { escape } from 'es-toolkit';
@@ -39,6 +39,9 @@ export async function startSideServer(run, { host, ports }, adapters) {
       response.set('access-control-allow-origin', `http://${request.hostname}:${ports.app}`);
       next();
     })
+    .get('/push/:token', ({ params }, response) =>
+      response.json(adapters.push.sentTo(params.token)),
+    )
     .get('/kiosk.png', async (_, response) =>
       response.type('png').send(await sampleKioskPicture(adapters)),
     )

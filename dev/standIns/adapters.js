@@ -5,6 +5,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { PROJECT_ID } from '../addresses.js';
 import { movableClock } from './clock.js';
 import { mailbox } from './mailbox.js';
+import { pushRelay } from './pushRelay.js';
 
 /** What the server is handed on the emulators. Call it once the stack's environment is set. */
 export const localAdapters = once(() => {
@@ -14,6 +15,7 @@ export const localAdapters = once(() => {
     auth: getAuth(app),
     clock: movableClock,
     mail: mailbox,
+    push: pushRelay,
     appUrl: () => process.env.TALLYDOOR_APP_URL,
   };
 });

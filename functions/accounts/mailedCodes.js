@@ -5,10 +5,10 @@ import { error as logError } from 'firebase-functions/logger';
 import { digest, serverDocs } from '../core/documents.js';
 import { matchInConstantTime, randomCode } from '../core/secrets.js';
 import { transact } from '../core/transaction.js';
-import { translator } from '../core/translate.js';
 import { MAILED_CODE_LENGTH } from '../domain/inputs/accounts.js';
 import { refuse } from '../domain/refusal.js';
 import { dateAt, DAY, MINUTE } from '../domain/time.js';
+import { describeMail } from '../localization/translate.js';
 
 const LIFETIMES = { signUp: 15 * MINUTE, reset: 15 * MINUTE, invitation: 7 * DAY };
 const TRIES_PER_CODE = 5;
@@ -67,10 +67,9 @@ export async function redeemCode({ db, now }, { email, purpose, code }, check) {
 
 export const refuseCode = () => refuse('code-wrong', { field: 'code' });
 
-export async function sendMail({ mail }, { to, language, kind, values }) {
-  const t = translator(language, 'mail');
+export async function sendMail({ mail }, { to, language, ...message }) {
   try {
-    await mail.send({ to, subject: t(`${kind}.subject`, values), text: t(`${kind}.text`, values) });
+    await mail.send({ to, ...describeMail(message, language) });
   } catch (error) {
     logError('Could not send mail', error);
     refuse('mail-failed');

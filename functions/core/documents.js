@@ -4,9 +4,11 @@ const COMPANY_COLLECTIONS = [
   'branches',
   'kiosks',
   'members',
+  'notices',
   'presence',
   'sessions',
   'shifts',
+  'templates',
   'timesheets',
 ];
 

@@ -7,8 +7,9 @@ const PAGE_SIZE = 500;
 const AT_ONCE = 20;
 
 /**
- * Runs `work(txn, context, record)` for each record, in any company, whose `field` has come due.
- * Each has its own transaction, so one that fails holds up no other and is tried again next time.
+ * Runs `work(txn, context, record)` for each record whose `field` has come due, in the caller's
+ * company or, for a job, in all. Each has its own transaction, so one that fails holds up no other
+ * and is tried again next time.
  */
 export async function forEachDue(adapters, { collection, field }, work) {
   const { db, now } = adapters;
@@ -21,7 +22,8 @@ export async function forEachDue(adapters, { collection, field }, work) {
     }).catch((error) => logError(`Could not process ${ref.path}`, error));
   }, AT_ONCE);
 
-  const due = db.collectionGroup(collection).where(field, '<=', now).orderBy(field).select(field);
+  const records = adapters.docs?.[collection] ?? db.collectionGroup(collection);
+  const due = records.where(field, '<=', now).orderBy(field).select(field);
   let query = due;
   while (query) {
     const { docs: page } = await query.limit(PAGE_SIZE).get();

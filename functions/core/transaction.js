@@ -83,3 +83,7 @@ export async function transact(db, work) {
   await Promise.all(followUps.map((followUp) => followUp()));
   return result;
 }
+
+/** Runs `work(txn)` for its result alone: it takes no locks, and its writes are dropped. */
+export const rehearse = (db, work) =>
+  db.runTransaction((native) => work(new Transaction(native)), { readOnly: true });

@@ -13,6 +13,7 @@ export const newMember = ({ joined, left = null, ...details }) => ({
   role: 'staff',
   branch_id: null,
   device_lock: false,
+  usual_week: { weekdays: [1, 2, 3, 4, 5], minutes: 480 },
   pay: [{ from: joined, hourly_rate: 0, base_salary: null }],
   ...details,
   spells: [{ joined, left }],

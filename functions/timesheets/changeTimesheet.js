@@ -1,7 +1,8 @@
-import { isEqual, keyBy, pick, union, uniq } from 'es-toolkit';
+import { groupBy, isEqual, keyBy, pick, union, uniq } from 'es-toolkit';
 import { monthOf } from '../domain/calendar.js';
 import { autoCloseTime, closeForgotten } from '../domain/hours/autoClose.js';
 import { refuse } from '../domain/refusal.js';
+import { REMINDER_LEAD } from '../domain/shifts.js';
 import { isOpen } from '../domain/spans.js';
 import { dateAt, DAY } from '../domain/time.js';
 import {
@@ -25,6 +26,12 @@ const monthsAround = (instants) =>
       .map((instant) => monthOf(dateAt(instant, 'UTC'))),
   );
 
+/** Instants that stand for some dates: the first and last of them in each month. */
+export const aroundDates = (dates) =>
+  Object.values(groupBy(dates.toSorted(), monthOf))
+    .flatMap((ofMonth) => [ofMonth[0], ofMonth.at(-1)])
+    .map((date) => Date.parse(date));
+
 const timesheetRef = (docs, memberId, month) => docs.timesheets.doc(timesheetId(memberId, month));
 
 /** What `changeTimesheet` will read, for a caller who wants it all in one round trip. */
@@ -34,11 +41,21 @@ export const timesheetReads = (docs, { memberId, around }) => [
   ...monthsAround(around).map((month) => timesheetRef(docs, memberId, month)),
 ];
 
-function writeRecords(txn, collection, memberId, before, after) {
+/** When the jobs should look at a shift. Each job clears its own field. */
+const jobTimes = (now) => (shift, earlier) => ({
+  ...(!earlier && { remind_at: shift.start > now ? shift.start - REMINDER_LEAD : null }),
+  absence_check_at: shift.end > now ? shift.end : null,
+});
+
+function writeRecords(txn, collection, memberId, before, after, extrasOf) {
   const earlier = keyBy(before, (record) => record.id);
   for (const record of after) {
     if (!isEqual(earlier[record.id], record)) {
-      txn.patch(collection.doc(record.id), { ...record, member_id: memberId });
+      txn.patch(collection.doc(record.id), {
+        ...record,
+        ...extrasOf?.(record, earlier[record.id]),
+        member_id: memberId,
+      });
     }
     delete earlier[record.id];
   }
@@ -96,7 +113,7 @@ export async function changeTimesheet(txn, { docs, now }, { memberId, around }, 
 
     for (const one of loaded) writeMonth(txn, company, one, byMonth[one.month] ?? EMPTY_TIMESHEET);
     writeRecords(txn, docs.sessions, memberId, before.sessions, after.sessions);
-    writeRecords(txn, docs.shifts, memberId, before.shifts, after.shifts);
+    writeRecords(txn, docs.shifts, memberId, before.shifts, after.shifts, jobTimes(now));
     writePresence(txn, docs.presence.doc(memberId), presence, after);
     return after;
   }

@@ -46,7 +46,7 @@ test('a scan checks in, and the next checks out', async () => {
   expect(await sessions()).toMatchObject([{ check_in: arrival, check_out: leaving }]);
   expect((await read(company.docs.presence.doc(person.id))).open).toBeNull();
   expect((await readTimesheet(company, person, '2026-06')).days).toEqual({
-    '2026-06-10': { worked: 510, late: 0, overtime: 0 },
+    '2026-06-10': { worked: 510, late: 0, late_count: 0, overtime: 0 },
   });
 });
 

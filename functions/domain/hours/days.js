@@ -9,6 +9,7 @@ function workFigures(sessions) {
   return {
     worked: sumBy(sessions, (session) => session.worked_minutes),
     late: sumBy(sessions, (session) => session.late_minutes),
+    late_count: sessions.filter((session) => session.late_minutes > 0).length,
     overtime: sumBy(sessions, (session) => session.overtime_minutes),
   };
 }

@@ -14,7 +14,8 @@ export const payInput = object({
 const hasOnePerDate = (pay) => new Set(pay.map((entry) => entry?.from)).size === pay.length;
 
 export const memberInput = object({
-  id: id(),
+  // Shorter than other ids, since those of the member's shifts start with it.
+  id: id().max(64),
   name: line(100),
   email: email(),
   role: choice(ROLES),

@@ -1,1 +1,2 @@
 export { default as mail } from './mail.js';
+export { default as notices } from './notices.js';

@@ -1,0 +1,17 @@
+import { pick } from 'es-toolkit';
+import { patternOf } from '../domain/shifts.js';
+import { notify } from '../notices/notify.js';
+
+export const shiftValues = (shift, timezone) =>
+  pick(patternOf(shift, timezone), ['date', 'start', 'end']);
+
+/** One notice, however many shifts were 'Added', 'Changed' or 'Removed'. */
+export function notifyOfShifts(txn, context, member, change, shifts) {
+  const { timezone } = context.company;
+  if (shifts.length === 1) {
+    notify(txn, context, member, `shift${change}`, shiftValues(shifts[0], timezone));
+  } else if (shifts.length > 1) {
+    const values = { total: shifts.length, date: shifts[0].date, to: shifts.at(-1).date };
+    notify(txn, context, member, `shifts${change}`, values);
+  }
+}

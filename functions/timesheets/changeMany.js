@@ -1,0 +1,33 @@
+import { chunk, limitAsync, uniq } from 'es-toolkit';
+import { readAll } from '../core/documents.js';
+import { rehearse, transact } from '../core/transaction.js';
+import { refuse } from '../domain/refusal.js';
+import { timesheetReads } from './changeTimesheet.js';
+
+const RECORDS_PER_COMMIT = 500;
+const MOST_MEMBERS_PER_COMMIT = 25;
+const COMMITS_AT_ONCE = 8;
+
+/**
+ * Runs `work(txn, member)` for many members, several to a commit, and gives the results in order.
+ * Each member is changed whole or not at all. With `preview`, nothing is written.
+ */
+export async function changeMany({ db, docs }, { memberIds, around, recordsEach, preview }, work) {
+  const refs = uniq(memberIds).map((id) => docs.members.doc(id));
+  const size = Math.min(MOST_MEMBERS_PER_COMMIT, Math.ceil(RECORDS_PER_COMMIT / recordsEach));
+  if (refs.length > size && (await readAll(db, ...refs, { fieldMask: [] })).includes(null)) {
+    refuse('not-found');
+  }
+
+  const changeGroup = (group) =>
+    (preview ? rehearse : transact)(db, async (txn) => {
+      const reads = group.flatMap(({ id }) => timesheetReads(docs, { memberId: id, around }));
+      await txn.read(...group, ...reads);
+      return Promise.all(group.map(async (ref) => work(txn, await txn.readExisting(ref))));
+    });
+  const limited = limitAsync(changeGroup, COMMITS_AT_ONCE);
+  const groups = chunk(refs, size).map((group) => limited(group));
+  // A failure is reported only when no commit is still under way.
+  await Promise.allSettled(groups);
+  return (await Promise.all(groups)).flat();
+}
