@@ -35,12 +35,28 @@ service cloud.firestore {
 
       allow get: if isMember();
 
-      match /branches/{branch} {
-        allow read: if isMember();
+      match /{collection}/{id} {
+        allow read: if collection in ['branches', 'holidays', 'leaveTypes'] && isMember();
+
+        allow read: if collection in ['kiosks', 'payrollRuns', 'templates'] && isManager();
+
+        allow read: if collection in ['leaveLedgers', 'members', 'presence']
+          && (isManager() || isOwner(id));
+
+        // These ids are {member}_{month}, so that a month with no document yet can be watched too.
+        allow read: if collection in ['payrollRows', 'timesheets']
+          && (isManager() || isOwner(id.replace('_[0-9-]{7}$', '')));
+
+        allow read: if collection in [
+            'audit', 'corrections', 'leaveRequests', 'payAdjustments',
+            'sessions', 'shifts', 'ticketMessages', 'tickets'
+          ]
+          && (isManager() || isOwner(resource.data.member_id));
       }
 
-      match /kiosks/{kiosk} {
-        allow read: if isManager();
+      match /announcements/{announcement} {
+        allow read: if isManager()
+          || (isMember() && resource.data.audience in ['*', me().branch_id]);
       }
 
       match /members/{member} {
@@ -48,28 +64,25 @@ service cloud.firestore {
           return token == null || (token is string && token.size() <= 1024);
         }
 
-        allow read: if isManager() || isOwner(member);
         allow update: if isOwner(member)
           && changesOnly(['language', 'push_token'])
           && request.resource.data.language.matches('[a-z]{2}')
           && isPushToken(request.resource.data.push_token);
       }
 
-      match /presence/{member} {
-        allow read: if isManager() || isOwner(member);
+      match /notices/{notice} {
+        allow read: if isOwner(resource.data.member_id);
+        allow update: if isOwner(resource.data.member_id)
+          && changesOnly(['read'])
+          && request.resource.data.read is bool;
       }
 
-      // The owner comes from the id, {member}_{month}, so that an empty month can be watched too.
-      match /timesheets/{timesheet} {
-        allow read: if isManager() || isOwner(timesheet.replace('_[0-9-]{7}$', ''));
-      }
-
-      match /sessions/{session} {
-        allow read: if isManager() || isOwner(resource.data.member_id);
-      }
-
-      match /shifts/{shift} {
-        allow read: if isManager() || isOwner(resource.data.member_id);
+      match /readMarkers/{member} {
+        allow get: if isOwner(member);
+        allow create, update: if isOwner(member)
+          && request.resource.data.keys().hasOnly(['announcements'])
+          && request.resource.data.announcements is list
+          && request.resource.data.announcements.size() <= 1000;
       }
     }
   }

@@ -4,6 +4,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { PROJECT_ID } from '../addresses.js';
 import { movableClock } from './clock.js';
+import { folderFiles } from './folderFiles.js';
 import { mailbox } from './mailbox.js';
 import { pushRelay } from './pushRelay.js';
 
@@ -15,6 +16,7 @@ export const localAdapters = once(() => {
     auth: getAuth(app),
     clock: movableClock,
     mail: mailbox,
+    files: folderFiles,
     push: pushRelay,
     appUrl: () => process.env.TALLYDOOR_APP_URL,
   };

@@ -1,8 +1,8 @@
 // The codes for sign-up, invitation and password reset. One document holds an address's live codes
 // and its counts for the day.
 import { randomUUID } from 'node:crypto';
-import { error as logError } from 'firebase-functions/logger';
 import { digest, serverDocs } from '../core/documents.js';
+import { awaitOutside } from '../core/outsideWork.js';
 import { matchInConstantTime, randomCode } from '../core/secrets.js';
 import { transact } from '../core/transaction.js';
 import { MAILED_CODE_LENGTH } from '../domain/inputs/accounts.js';
@@ -67,11 +67,5 @@ export async function redeemCode({ db, now }, { email, purpose, code }, check) {
 
 export const refuseCode = () => refuse('code-wrong', { field: 'code' });
 
-export async function sendMail({ mail }, { to, language, ...message }) {
-  try {
-    await mail.send({ to, ...describeMail(message, language) });
-  } catch (error) {
-    logError('Could not send mail', error);
-    refuse('mail-failed');
-  }
-}
+export const sendMail = ({ mail }, { to, language, ...message }) =>
+  awaitOutside('mail-failed', () => mail.send({ to, ...describeMail(message, language) }));

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { pick } from 'es-toolkit';
 import { findMembership, tieLogin } from '../accounts/logins.js';
+import { audit } from '../audit/audit.js';
 import { managers, people } from '../core/access.js';
 import { companyDocs } from '../core/documents.js';
 import { transact } from '../core/transaction.js';
@@ -7,8 +9,13 @@ import { companySettingsInput, newCompanyInput } from '../domain/inputs/company.
 import { newMember } from '../domain/members.js';
 import { refuse } from '../domain/refusal.js';
 import { dateAt } from '../domain/time.js';
+import { seedLeaveTypes } from '../leave/policy.js';
 
-const DEFAULT_SETTINGS = { overtime_multiplier: 1.5 };
+const DEFAULT_SETTINGS = {
+  overtime_multiplier: 1.5,
+  weekly_overtime_hours: null,
+  review_overtime_minutes: 60,
+};
 
 function found(txn, { db, input, now, token }) {
   const { manager_name: name, language, ...settings } = input;
@@ -21,6 +28,7 @@ function found(txn, { db, input, now, token }) {
     docs.members.doc(claims.member_id),
     newMember({ name, email: token.email, role: 'manager', language, joined }),
   );
+  seedLeaveTypes(txn, docs, language);
   tieLogin(txn, db, token.uid, claims);
   return claims;
 }
@@ -41,20 +49,29 @@ export const createCompany = {
   },
 };
 
-async function hasTimeRecords(txn, { sessions, shifts }) {
-  const answers = await Promise.all([sessions, shifts].map((records) => txn.exists(records)));
+async function hasTimeRecords(txn, { sessions, shifts, leaveRequests }) {
+  const answers = await Promise.all(
+    [sessions, shifts, leaveRequests].map((records) => txn.exists(records)),
+  );
   return answers.includes(true);
 }
 
 export const saveCompanySettings = {
   access: managers,
   input: companySettingsInput,
-  handle: ({ db, docs, input }) =>
-    transact(db, async (txn) => {
+  handle: (context) =>
+    transact(context.db, async (txn) => {
+      const { docs, input } = context;
       const company = await txn.readExisting(docs.company);
       if (input.timezone !== company.timezone && (await hasTimeRecords(txn, docs))) {
         refuse('timezone-fixed', { field: 'timezone' });
       }
+      const changed = Object.keys(input).filter((key) => input[key] !== company[key]);
+      if (changed.length === 0) return;
       txn.patch(docs.company, input);
+      const [before, after] = [company, input].map((settings) => ({
+        settings: pick(settings, changed),
+      }));
+      await audit(txn, context, 'settings_changed', { before, after });
     }),
 };

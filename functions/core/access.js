@@ -40,3 +40,7 @@ export async function managers(context) {
   const found = await members(context);
   return found.caller.role === 'manager' ? found : refuse('no-access');
 }
+
+export function requireOwnerOrManager(caller, ownerId) {
+  if (caller.id !== ownerId && caller.role !== 'manager') refuse('no-access');
+}

@@ -1,14 +1,29 @@
 import { createHash } from 'node:crypto';
 
 const COMPANY_COLLECTIONS = [
+  'announcements',
+  'attachments',
+  'audit',
   'branches',
+  'corrections',
+  'holidays',
+  'kioskOutages',
   'kiosks',
+  'leaveLedgers',
+  'leaveRequests',
+  'leaveTypes',
   'members',
   'notices',
+  'payAdjustments',
+  'payrollRows',
+  'payrollRuns',
   'presence',
+  'readMarkers',
   'sessions',
   'shifts',
   'templates',
+  'ticketMessages',
+  'tickets',
   'timesheets',
 ];
 
@@ -36,3 +51,5 @@ export const recordOf = (snapshot) =>
 export const readAll = async (source, ...refs) => (await source.getAll(...refs)).map(recordOf);
 
 export const findAll = async (query) => (await query.get()).docs.map(recordOf);
+
+export const countOf = async (query) => (await query.count().get()).data().count;

@@ -3,8 +3,10 @@ import { refuse } from './refusal.js';
 
 export const currentSpell = (member) => member.spells.at(-1);
 
-export const isEmployedOn = (member, date) =>
-  member.spells.some(({ joined, left }) => joined <= date && (left === null || date <= left));
+export const isEmployedDuring = (member, from, to) =>
+  member.spells.some(({ joined, left }) => joined <= to && (left === null || from <= left));
+
+export const isEmployedOn = (member, date) => isEmployedDuring(member, date, date);
 
 /** The first pay also covers earlier dates, so that moving a joining date leaves none unpaid. */
 export const payOn = (member, date) =>

@@ -9,11 +9,13 @@ export const NO_LOGIN = {
 
 export const NO_DEVICE = { bound_device_id: null, bound_device_name: null };
 
+export const USUAL_WEEK = { weekdays: [1, 2, 3, 4, 5], minutes: 480 };
+
 export const newMember = ({ joined, left = null, ...details }) => ({
   role: 'staff',
   branch_id: null,
   device_lock: false,
-  usual_week: { weekdays: [1, 2, 3, 4, 5], minutes: 480 },
+  usual_week: USUAL_WEEK,
   pay: [{ from: joined, hourly_rate: 0, base_salary: null }],
   ...details,
   spells: [{ joined, left }],

@@ -10,6 +10,14 @@ export function placeOfScan({ lat, lng }, branch) {
   return { lat, lng, outside_m: metres > branch.radius_m ? metres : null };
 }
 
+export const NO_CHECK_OUT_SCAN = {
+  out_branch_id: null,
+  out_lat: null,
+  out_lng: null,
+  out_outside_m: null,
+  doubtful_check_out: false,
+};
+
 export const newSession = ({ id, time, branchId, company, deviceId = null, place = NOWHERE }) => ({
   id,
   branch_id: branchId,
@@ -20,16 +28,14 @@ export const newSession = ({ id, time, branchId, company, deviceId = null, place
   in_lng: place.lng,
   in_outside_m: place.outside_m,
   check_out: null,
-  out_lat: null,
-  out_lng: null,
-  out_outside_m: null,
   auto_closed: false,
-  doubtful_check_out: false,
+  ...NO_CHECK_OUT_SCAN,
 });
 
-export const closedSession = (session, { time, shifts, place = NOWHERE }) => ({
+export const closedSession = (session, { time, shifts, branchId = null, place = NOWHERE }) => ({
   ...session,
   check_out: time,
+  out_branch_id: branchId,
   out_lat: place.lat,
   out_lng: place.lng,
   out_outside_m: place.outside_m,

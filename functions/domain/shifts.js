@@ -40,7 +40,7 @@ export const shiftFor = (member, shift, requestId) => ({
 
 /** Why a member cannot take a shift, as a refusal's code, or null. */
 export function obstacleTo(shift, member, shifts) {
-  if (shift.end <= shift.start) return 'shift-skipped-by-clocks';
+  if (shift.end <= shift.start) return 'skipped-by-clocks';
   if (!member.active || !isEmployedOn(member, shift.date)) return 'not-employed';
   return shifts.some((other) => overlaps(other, shift)) ? 'shift-conflict' : null;
 }

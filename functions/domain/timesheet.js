@@ -1,12 +1,13 @@
 // A timesheet is one member's month: { shifts, sessions, leave } and the `days` figured from them.
 // A work period that crosses a month's edge stands whole in both months, so each is right alone.
-import { pickBy, sortBy, uniq, uniqBy } from 'es-toolkit';
+import { groupBy, pickBy, sortBy, uniq, uniqBy } from 'es-toolkit';
 import { firstOfMonth, lastOfMonth, monthOf, monthsFrom, plusDays } from './calendar.js';
 import { closeForgotten, occupiedSpan } from './hours/autoClose.js';
 import { dayFigures } from './hours/days.js';
 import { lateMinutes } from './hours/late.js';
 import { workPeriods } from './hours/periods.js';
 import { workedShares } from './hours/worked.js';
+import { reviewMarker } from './review.js';
 import { isOpen, overlaps } from './spans.js';
 
 export const EMPTY_TIMESHEET = { shifts: [], sessions: [], leave: [], days: {} };
@@ -42,12 +43,16 @@ function withFigures(period, records) {
   return { ...period, sessions };
 }
 
+const sessionsOf = (periods) => periods.flatMap((period) => period.sessions);
+
 /** Works out every figure from one member's records. */
 export function calculate(unordered, timezone) {
   const records = inTimeOrder(unordered);
-  const periods = workPeriods(records, timezone).map((period) => withFigures(period, records));
-  const figured = { ...records, sessions: periods.flatMap((period) => period.sessions) };
-  return { ...figured, periods, days: dayFigures(figured) };
+  const figured = workPeriods(records, timezone).map((period) => withFigures(period, records));
+  const mark = reviewMarker(sessionsOf(figured));
+  const periods = figured.map((period) => ({ ...period, sessions: period.sessions.map(mark) }));
+  const marked = { ...records, sessions: sessionsOf(periods) };
+  return { ...marked, periods, days: dayFigures(marked) };
 }
 
 /** The figures as they stand at `now`, whether or not the auto-close job has come by. */
@@ -64,18 +69,23 @@ export function withinMonth({ shifts, sessions, days }, month) {
   };
 }
 
-/** A period's records, with the shifts that its open session may still run into. */
-function bundleOf(period, allShifts) {
-  const open = period.sessions.find(isOpen);
+/** The records of one date's periods, with the shifts that an open session may still run into. */
+function bundleOf(periods, allShifts) {
+  const sessions = sessionsOf(periods);
+  const open = sessions.find(isOpen);
   const reach = open && occupiedSpan(open, allShifts);
-  const shifts = [...period.shifts, ...allShifts.filter((shift) => open && overlaps(reach, shift))];
-  const months = uniq([period, ...shifts].map(({ date }) => monthOf(date)));
-  return { shifts, sessions: period.sessions, months };
+  const shifts = [
+    ...periods.flatMap((period) => period.shifts),
+    ...allShifts.filter((shift) => open && overlaps(reach, shift)),
+  ];
+  const months = uniq([periods[0], ...shifts].map(({ date }) => monthOf(date)));
+  return { shifts, sessions, months };
 }
 
 /** Deals calculated records out to the timesheets that need them, by month. */
 export function splitByMonth({ shifts, leave, periods, days }) {
-  const bundles = periods.map((period) => bundleOf(period, shifts));
+  const byDate = Object.values(groupBy(periods, ({ date }) => date));
+  const bundles = byDate.map((ofDate) => bundleOf(ofDate, shifts));
   // Leave after midnight bears on the night shift of the date before.
   const leaveReach = leave.map((entry) => ({ entry, from: plusDays(entry.from, -1) }));
 

@@ -25,3 +25,5 @@ export const describeMail = ({ kind, values }, language) =>
 
 export const describeNotice = ({ kind, values }, language) =>
   compose(`notices:${kind}`, ['title', 'body'], values, language);
+
+export const nameOfLeaveType = (id, language) => i18n.t(`leaveTypes:${id}`, { lng: language });

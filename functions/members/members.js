@@ -26,7 +26,7 @@ export const saveMember = {
   input: memberInput,
   async handle(context) {
     const { caller, db, docs } = context;
-    const details = { ...context.input, pay: inDateOrder(context.input.pay) };
+    const { reason, ...details } = { ...context.input, pay: inDateOrder(context.input.pay) };
 
     const { member, hasNewAddress } = await transact(db, async (txn) => {
       const [before] = await txn.read(docs.members.doc(details.id));

@@ -7,6 +7,7 @@ import { closedSession } from '../domain/sessions.js';
 import { isOpen } from '../domain/spans.js';
 import { instantAt } from '../domain/time.js';
 import { changeTimesheet } from '../timesheets/changeTimesheet.js';
+import { auditMember } from './auditMember.js';
 
 async function keepOneManager(txn, docs, before, after) {
   if (!before || !isLastingManager(before) || isLastingManager(after)) return;
@@ -51,5 +52,6 @@ export async function storeMember(txn, context, before, after) {
     : { leaves_at: null };
   const member = { ...after, ...leaving };
   txn.set(context.docs.members.doc(member.id), member);
+  if (context.caller) await auditMember(txn, context, before, member);
   return member;
 }

@@ -1,6 +1,7 @@
 import { groupBy, isEqual, keyBy, pick, union, uniq } from 'es-toolkit';
 import { monthOf } from '../domain/calendar.js';
 import { autoCloseTime, closeForgotten } from '../domain/hours/autoClose.js';
+import { requireUnlocked } from '../domain/locks.js';
 import { refuse } from '../domain/refusal.js';
 import { REMINDER_LEAD } from '../domain/shifts.js';
 import { isOpen } from '../domain/spans.js';
@@ -72,16 +73,15 @@ function writePresence(txn, ref, stored, { sessions, shifts }) {
   if (!isEqual(before, presence)) txn.patch(ref, presence);
 }
 
-function writeMonth(txn, company, { ref, memberId, month, stored, before }, after) {
+function writeMonth(txn, { company, now }, { ref, memberId, month, stored, before }, after) {
   const packed = packTimesheet(after);
   if (isEqual(packed, pick(stored ?? packTimesheet(before), Object.keys(packed)))) return;
   if (after.sessions.length > MOST_SESSIONS) refuse('too-many-sessions');
 
   // A month also holds a few of its neighbours' records, which are not its to lock.
-  const isTouched = !isEqual(withinMonth(before, month), withinMonth(after, month));
-  if (isTouched && company.locked_months.includes(month)) refuse('month-locked', { month });
-  const revision = (stored?.revision ?? 0) + Number(isTouched);
-  txn.set(ref, { ...packed, member_id: memberId, month, revision });
+  if (!isEqual(withinMonth(before, month), withinMonth(after, month)))
+    requireUnlocked(company, [month], now);
+  txn.set(ref, { ...packed, member_id: memberId, month });
 }
 
 /**
@@ -111,7 +111,8 @@ export async function changeTimesheet(txn, { docs, now }, { memberId, around }, 
       if (reached.length > 0) return applyTo(union(months, reached));
     }
 
-    for (const one of loaded) writeMonth(txn, company, one, byMonth[one.month] ?? EMPTY_TIMESHEET);
+    for (const one of loaded)
+      writeMonth(txn, { company, now }, one, byMonth[one.month] ?? EMPTY_TIMESHEET);
     writeRecords(txn, docs.sessions, memberId, before.sessions, after.sessions);
     writeRecords(txn, docs.shifts, memberId, before.shifts, after.shifts, jobTimes(now));
     writePresence(txn, docs.presence.doc(memberId), presence, after);

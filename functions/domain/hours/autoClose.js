@@ -33,18 +33,17 @@ function startOfLeaveRunningTo(end, session, leave) {
   return last ? startOfLeaveRunningTo(last.start, session, leave) : end;
 }
 
-/** Closes sessions that are overdue at `now`. Gives the same object when none is. */
-export function closeForgotten(records, now) {
-  const { shifts, sessions, leave } = records;
-  const isOverdue = (session) => isOpen(session) && autoCloseTime(session, shifts) <= now;
-  if (!sessions.some(isOverdue)) return records;
+export function autoClosed(session, { shifts, leave }) {
+  const end = dutyEnd(session, shifts);
+  const checkOut = end === null ? session.check_in : startOfLeaveRunningTo(end, session, leave);
+  return { ...session, check_out: checkOut, auto_closed: true };
+}
 
-  const close = (session) => {
-    const end = dutyEnd(session, shifts);
-    const checkOut = end === null ? session.check_in : startOfLeaveRunningTo(end, session, leave);
-    return { ...session, check_out: checkOut, auto_closed: true };
-  };
-  return { ...records, sessions: sessions.map((one) => (isOverdue(one) ? close(one) : one)) };
+/** Closes the sessions that are overdue at `now`. */
+export function closeForgotten(records, now) {
+  const isOverdue = (session) => isOpen(session) && autoCloseTime(session, records.shifts) <= now;
+  const sessions = records.sessions.map((one) => (isOverdue(one) ? autoClosed(one, records) : one));
+  return { ...records, sessions };
 }
 
 /** Whether a check-out at this time looks like the next arrival of someone who forgot to leave. */

@@ -1,6 +1,16 @@
 import { object } from 'yup';
 import { daysBetween, isDate } from '../calendar.js';
-import { date, id, month, rule } from './fields.js';
+import {
+  choice,
+  date,
+  id,
+  list,
+  month,
+  optional,
+  paragraphs,
+  rule,
+  wholeNumber,
+} from './fields.js';
 
 export const noInput = object({});
 
@@ -30,3 +40,18 @@ export const dateRange = (max) => ({
       ),
     ),
 });
+
+export const reason = () => paragraphs(1000);
+
+/** A rejection needs a note. */
+export const decision = () => ({
+  id: id(),
+  decision: choice(['approved', 'rejected']),
+  note: optional(reason()).test({
+    name: 'note',
+    message: { key: 'noteNeeded' },
+    test: (note, { parent }) => Boolean(note) || parent.decision !== 'rejected',
+  }),
+});
+
+export const weekdays = () => list(wholeNumber(1, 7), 7);

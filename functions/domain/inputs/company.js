@@ -2,7 +2,16 @@ import currencies from 'currency-codes';
 import { object } from 'yup';
 import { isTimeZone } from '../time.js';
 import { language } from './accounts.js';
-import { amount, choice, id, line, optionalPosition, rule, wholeNumber } from './fields.js';
+import {
+  amount,
+  choice,
+  id,
+  line,
+  optional,
+  optionalPosition,
+  rule,
+  wholeNumber,
+} from './fields.js';
 
 const company = {
   name: line(100),
@@ -18,7 +27,12 @@ export const newCompanyInput = object({
   language,
 });
 
-export const companySettingsInput = object({ ...company, overtime_multiplier: amount(1, 10) });
+export const companySettingsInput = object({
+  ...company,
+  overtime_multiplier: amount(1, 10),
+  weekly_overtime_hours: optional(amount(1, 168)),
+  review_overtime_minutes: wholeNumber(0, 1440),
+});
 
 export const branchInput = object({
   id: id(),

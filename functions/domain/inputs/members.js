@@ -1,5 +1,19 @@
 import { object } from 'yup';
-import { amount, choice, date, email, flag, id, line, list, optional, rule } from './fields.js';
+import { USUAL_WEEK } from '../members.js';
+import { reason, weekdays } from './common.js';
+import {
+  amount,
+  choice,
+  date,
+  email,
+  flag,
+  id,
+  line,
+  list,
+  optional,
+  rule,
+  wholeNumber,
+} from './fields.js';
 
 export const ROLES = ['staff', 'manager'];
 
@@ -9,6 +23,11 @@ export const payInput = object({
   from: date(),
   hourly_rate: amount(0, LARGEST_AMOUNT),
   base_salary: optional(amount(0.01, LARGEST_AMOUNT)),
+});
+
+export const usualWeekInput = object({
+  weekdays: weekdays().default(USUAL_WEEK.weekdays),
+  minutes: wholeNumber(1, 1440).default(USUAL_WEEK.minutes),
 });
 
 const hasOnePerDate = (pay) => new Set(pay.map((entry) => entry?.from)).size === pay.length;
@@ -23,6 +42,8 @@ export const memberInput = object({
   device_lock: flag(),
   joined: date(),
   left: optional(date()).test(rule('leftBeforeJoining', (left, { joined }) => left >= joined)),
+  usual_week: usualWeekInput,
+  reason: optional(reason()),
   pay: list(payInput, 200).min(1).test(rule('onePayPerDate', hasOnePerDate)),
 });
 

@@ -1,7 +1,7 @@
 import { object } from 'yup';
 import { BREAK_MODES, SHIFT_TYPES, shiftOn } from '../shifts.js';
 import { minutesOf } from '../spans.js';
-import { dateRange } from './common.js';
+import { dateRange, weekdays } from './common.js';
 import {
   choice,
   clock,
@@ -36,8 +36,6 @@ const pattern = {
       then: (mode) => mode.transform((given) => given || undefined),
     }),
 };
-
-export const weekdays = () => list(wholeNumber(1, 7), 7);
 
 const bulk = { request_id: id(), member_ids: list(id(), MOST_MEMBERS).min(1), preview: flag() };
 

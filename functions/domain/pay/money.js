@@ -1,5 +1,5 @@
 // Money is an exact fraction until it is shown, and then text with two decimals.
-import Fraction from 'fraction.js';
+import { Fraction } from 'fraction.js';
 
 export const ZERO = new Fraction(0);
 
