@@ -3,8 +3,10 @@ import { mapValues, memoize } from 'es-toolkit';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import { getStorage } from 'firebase-admin/storage';
 import { defineInt, defineJsonSecret, defineString } from 'firebase-functions/params';
 import { onSchedule } from 'firebase-functions/scheduler';
+import { createBucketFiles } from './adapters/bucketFiles.js';
 import { createPushGateway } from './adapters/pushGateway.js';
 import { createSmtpMail } from './adapters/smtpMail.js';
 import { createServer } from './server.js';
@@ -55,6 +57,7 @@ const server = createServer(
     clock: Date,
     mail: { send: (message) => smtpMail().send(message) },
     push: { send: (...push) => pushUrl.value() && pushGateway().send(...push) },
+    files: createBucketFiles(() => getStorage(app).bucket()),
     appUrl: () => setting(appUrl),
   },
   options,

@@ -1,4 +1,5 @@
 // Every scheduled job. Each is `job({ ...adapters, now })`, and safe to run twice or late.
+export { sweepAttachments } from './attachments/attachments.js';
 export {
   closeForgottenSessions,
   reportAbsences,

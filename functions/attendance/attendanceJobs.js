@@ -1,11 +1,9 @@
 import { forEachDue } from '../core/dueRecords.js';
-import { monthOf } from '../domain/calendar.js';
 import { isWhollyCovered } from '../domain/hours/leaveCover.js';
-import { standingAt } from '../domain/timesheet.js';
-import { timesheetId, unpackTimesheet } from '../domain/timesheetFormat.js';
 import { notify } from '../notices/notify.js';
 import { shiftValues } from '../shifts/shiftNotices.js';
 import { changeTimesheet } from '../timesheets/changeTimesheet.js';
+import { readRecords } from '../timesheets/readRecords.js';
 
 /** Any change to a timesheet closes what is overdue in it, so this one changes nothing else. */
 export const closeForgottenSessions = (adapters) =>
@@ -24,13 +22,10 @@ export const closeForgottenSessions = (adapters) =>
     },
   );
 
-async function readAround(txn, { docs, now }, shift) {
-  const [company, member, stored] = await txn.read(
-    docs.company,
-    docs.members.doc(shift.member_id),
-    docs.timesheets.doc(timesheetId(shift.member_id, monthOf(shift.date))),
-  );
-  return { company, member, records: standingAt(now, [unpackTimesheet(stored)], company.timezone) };
+async function readAround(txn, context, { member_id, date }) {
+  const { docs } = context;
+  const [company, member] = await txn.read(docs.company, docs.members.doc(member_id));
+  return { company, member, records: await readRecords(txn, context, member_id, date) };
 }
 
 export const sendReminders = (adapters) =>

@@ -50,7 +50,7 @@ async function checkInOrOut(txn, context, { member, branch, target }) {
   const { sessions, days } = await changeTimesheet(txn, context, target, (records) => {
     const open = records.sessions.find(isOpen);
     const scanned = open
-      ? closedSession(open, { time, place, shifts: records.shifts })
+      ? closedSession(open, { time, place, branchId: branch.id, shifts: records.shifts })
       : newSession({ ...arrival, time, place });
     sessionId = scanned.id;
     return withRecord(records, 'sessions', scanned);

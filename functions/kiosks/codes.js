@@ -2,12 +2,12 @@ import { range } from 'es-toolkit';
 import { kiosks } from '../core/access.js';
 import { readAll, serverDocs } from '../core/documents.js';
 import { noInput } from '../domain/inputs/common.js';
-import { WINDOW_LENGTH, windowAt, writeKioskCode } from '../domain/kioskCode.js';
+import { KIOSK_SILENCE, WINDOW_LENGTH, windowAt, writeKioskCode } from '../domain/kioskCode.js';
 import { refuse } from '../domain/refusal.js';
-import { MINUTE } from '../domain/time.js';
+import { recordHeartbeat } from './outages.js';
 import { signWindow } from './signature.js';
 
-const WINDOWS_PER_FETCH = (2 * MINUTE) / WINDOW_LENGTH;
+const WINDOWS_PER_FETCH = KIOSK_SILENCE / WINDOW_LENGTH;
 
 /** Also the kiosk's heartbeat. */
 export const getKioskCodes = {
@@ -15,9 +15,10 @@ export const getKioskCodes = {
   input: noInput,
   async handle({ db, docs, now, token }) {
     const secretRef = serverDocs(db).kioskSecret(token.kiosk_id);
-    const [company, kiosk] = await readAll(db, docs.company, secretRef);
+    const listedRef = docs.kiosks.doc(token.kiosk_id);
+    const [company, kiosk, listed] = await readAll(db, docs.company, secretRef, listedRef);
     if (kiosk?.auth_user_id !== token.uid || kiosk.revoked) refuse('kiosk-revoked');
-    await docs.kiosks.doc(kiosk.id).update({ last_seen: now });
+    await recordHeartbeat({ db, docs, now }, listed);
 
     const codes = range(windowAt(now), windowAt(now) + WINDOWS_PER_FETCH).map((window) => ({
       window,

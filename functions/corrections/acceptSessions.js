@@ -1,0 +1,39 @@
+import { groupBy } from 'es-toolkit';
+import { managers } from '../core/access.js';
+import { transact } from '../core/transaction.js';
+import { acceptanceInput } from '../domain/inputs/corrections.js';
+import { refuse } from '../domain/refusal.js';
+import { accepted } from '../domain/review.js';
+import { changeTimesheet, timesheetReads } from '../timesheets/changeTimesheet.js';
+
+export async function accept(txn, context, sessions) {
+  const { caller, docs } = context;
+  const ids = new Set(sessions.map(({ id }) => id));
+  const targets = Object.entries(groupBy(sessions, ({ member_id }) => member_id)).map(
+    ([memberId, own]) => ({
+      memberId,
+      around: own.map(({ check_in }) => check_in),
+    }),
+  );
+  await txn.read(...targets.flatMap((target) => timesheetReads(docs, target)));
+
+  for (const target of targets) {
+    await changeTimesheet(txn, context, target, (records) => ({
+      ...records,
+      sessions: records.sessions.map((one) => (ids.has(one.id) ? accepted(one, caller.id) : one)),
+    }));
+  }
+}
+
+/** Takes sessions off the review queue as they are. */
+export const acceptSessions = {
+  access: managers,
+  input: acceptanceInput,
+  handle: (context) =>
+    transact(context.db, async (txn) => {
+      const sessions = await txn.read(
+        ...context.input.ids.map((id) => context.docs.sessions.doc(id)),
+      );
+      await accept(txn, context, sessions.includes(null) ? refuse('not-found') : sessions);
+    }),
+};

@@ -1,0 +1,64 @@
+import { countOf, findAll } from '../core/documents.js';
+import { firstOfMonth, lastOfMonth, plusDays } from '../domain/calendar.js';
+import { SESSION_REACH, SHIFT_REACH } from '../domain/hours/periods.js';
+import { DAY, instantAt, MINUTE } from '../domain/time.js';
+
+const MOST_LISTED = 20;
+
+/** When the month is over, and no new scan can join one of its shifts or sessions any more. */
+async function settledAt({ company, docs, now }, last) {
+  const end = instantAt(plusDays(last, 1), '00:00', company.timezone);
+  if (now < end || now > end + 3 * DAY) return end;
+  const latest = (collection, field) =>
+    findAll(collection.where('date', 'in', [plusDays(last, -1), last]).select(field));
+  const [shifts, sessions] = await Promise.all([
+    latest(docs.shifts, 'end'),
+    latest(docs.sessions, 'check_out'),
+  ]);
+  return [
+    ...shifts.map((shift) => shift.end + SHIFT_REACH),
+    ...sessions.map((session) => session.check_out + SESSION_REACH + MINUTE),
+  ].reduce((later, time) => Math.max(later, time), end);
+}
+
+/** What keeps a month from being locked, other than its draft. */
+export async function obstaclesToLock(context, month) {
+  const { company, docs, now } = context;
+  const [first, last] = [firstOfMonth(month), lastOfMonth(month)];
+  const inMonth = (query, field = 'date') =>
+    query.where(field, '>=', first).where(field, '<=', last);
+  const pending = (collection) => collection.where('status', '==', 'pending');
+
+  const [until, open, flagged, overtime, corrections, leave] = await Promise.all([
+    settledAt(context, last),
+    findAll(inMonth(docs.presence, 'open.date').select('open').limit(MOST_LISTED)),
+    findAll(inMonth(docs.sessions.where('flagged', '==', true)).select()),
+    findAll(
+      inMonth(
+        docs.sessions.where('unreviewed_overtime', '>', company.review_overtime_minutes),
+      ).select(),
+    ),
+    countOf(inMonth(pending(docs.corrections))),
+    findAll(
+      pending(docs.leaveRequests)
+        .where('from', '<=', plusDays(last, 1))
+        .select('from', 'to', 'days'),
+    ),
+  ]);
+  // Hours after midnight on the first may count on the month's last night.
+  const bearsOnMonth = ({ from, to, days }) =>
+    first <= to && (from <= last || days[0]?.date <= last);
+  const counts = {
+    unreviewed: new Set([...flagged, ...overtime].map(({ id }) => id)).size,
+    corrections,
+    leave: leave.filter(bearsOnMonth).length,
+  };
+
+  return [
+    // While the month runs, people at work are no news.
+    ...(now < until
+      ? [{ kind: 'running', until }]
+      : open.map(({ id, open: { date } }) => ({ kind: 'open', member: id, date }))),
+    ...Object.entries(counts).flatMap(([kind, count]) => (count > 0 ? [{ kind, count }] : [])),
+  ];
+}
