@@ -37,9 +37,11 @@ export default defineConfig([
     languageOptions: { globals: globals.node },
   },
   { files: ['test/**'], languageOptions: { globals: { ...globals.jest, ...globals.vitest } } },
+  // Playwright reads a fixture's needs from its first parameter, even when it has none.
+  { files: ['test/e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   { files: ['dev/**', 'test/**'], rules: { 'no-console': 'off' } },
 
-  forbidImports(['*.{js,jsx}'], serverOnly),
+  forbidImports(['index.js', 'App.jsx', 'app.config.js'], serverOnly),
   forbidImports(['navigation/**'], firebase, serverOnly, layers('services')),
   forbidImports(['screens/**'], firebase, serverOnly, layers('services', 'redux')),
   forbidImports(['components/**'], firebase, serverOnly, layers('screens', 'services', 'redux')),

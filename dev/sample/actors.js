@@ -3,9 +3,18 @@
 import { randomUUID } from 'node:crypto';
 import * as callables from '@tallydoor/functions/callables.js';
 import { createCallable } from '@tallydoor/functions/core/callable.js';
-import { companyDocs } from '@tallydoor/functions/core/documents.js';
+import { companyDocs, readAll, serverDocs } from '@tallydoor/functions/core/documents.js';
+import { windowAt, writeKioskCode } from '@tallydoor/functions/domain/kioskCode.js';
 import { dateAt } from '@tallydoor/functions/domain/time.js';
+import { signWindow } from '@tallydoor/functions/kiosks/signature.js';
 import { PASSWORD } from './logins.js';
+
+/** What a kiosk would be showing now. */
+export async function codeOnScreen({ clock, db }, kioskId) {
+  const [kiosk] = await readAll(db, serverDocs(db).kioskSecret(kioskId));
+  const window = windowAt(clock.now());
+  return writeKioskCode({ kioskId, window, signature: signWindow(kiosk, window) });
+}
 
 /** `call` gives any reply, `must` throws on a refusal, and `at` acts at another time. */
 export function actor(adapters, token, details = {}) {
@@ -26,10 +35,7 @@ export function actor(adapters, token, details = {}) {
     },
     with: (others) => actor({ ...adapters, ...others }, token, { ...details, address }),
     at: (time) => self.with({ clock: { now: () => new Date(time).getTime() } }),
-    async scan(kiosk, extras) {
-      const { codes } = await kiosk.with({ clock: adapters.clock }).must('getKioskCodes');
-      return self.scanText(codes[0].text, extras);
-    },
+    scan: async (kiosk, extras) => self.scanText(await codeOnScreen(adapters, kiosk.id), extras),
     scanText: (code, extras) =>
       self.call('recordScan', { code, requestId: randomUUID(), deviceId: 'phone', ...extras }),
   };

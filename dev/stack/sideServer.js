@@ -1,10 +1,9 @@
 // Serves what the stand-ins hold: the mailbox, the pushes, and a picture of the sample kiosk's screen.
 import { once } from 'node:events';
-import { readAll, serverDocs } from '@tallydoor/functions/core/documents.js';
 import { escape } from 'es-toolkit';
 import express from 'express';
 import QRCode from 'qrcode';
-import { actor } from '../sample/actors.js';
+import { codeOnScreen } from '../sample/actors.js';
 import { SAMPLE_KIOSK_ID } from '../sample/logins.js';
 
 const mailPage = (messages) => `<!doctype html>
@@ -25,12 +24,8 @@ const mailCard = ({ to, subject, text, sent_at }) => `<article>
   <pre>${escape(text)}</pre>
 </article>`;
 
-async function sampleKioskPicture(adapters) {
-  const [kiosk] = await readAll(adapters.db, serverDocs(adapters.db).kioskSecret(SAMPLE_KIOSK_ID));
-  const token = { uid: kiosk.auth_user_id, kiosk_id: kiosk.id, kiosk_company_id: kiosk.company_id };
-  const { codes } = await actor(adapters, token).must('getKioskCodes');
-  return QRCode.toBuffer(codes[0].text, { scale: 6 });
-}
+const sampleKioskPicture = async (adapters) =>
+  QRCode.toBuffer(await codeOnScreen(adapters, SAMPLE_KIOSK_ID), { scale: 6 });
 
 export async function startSideServer(run, { host, ports }, adapters) {
   const server = express()

@@ -1,5 +1,6 @@
 import { kioskInput } from '@tallydoor/functions/domain/inputs/kiosks';
-import { MINUTE, SECOND } from '@tallydoor/functions/domain/time';
+import { KIOSK_SILENCE } from '@tallydoor/functions/domain/kioskCode';
+import { SECOND } from '@tallydoor/functions/domain/time';
 import { sortBy } from 'es-toolkit';
 import { mapLive } from '../../utils/live';
 import { byName } from '../../utils/search';
@@ -13,13 +14,10 @@ import {
   useReply,
 } from '../common';
 
-// A kiosk calls in every 30 seconds.
-const SILENCE = 2 * MINUTE;
-
 function statusOf(kiosk, now) {
   if (kiosk.revoked) return 'revoked';
   if (!kiosk.paired_at) return 'unpaired';
-  return now - kiosk.last_seen < SILENCE ? 'online' : 'offline';
+  return now - kiosk.last_seen < KIOSK_SILENCE ? 'online' : 'offline';
 }
 
 export function useKiosks() {
