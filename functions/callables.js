@@ -1,6 +1,7 @@
 // Every function that the app can call.
-export { acceptInvitation, resendInvitation } from './accounts/invitations.js';
+export { acceptInvitation, inviteMembers, resendInvitation } from './accounts/invitations.js';
 export { resetPassword, sendResetCode } from './accounts/passwordReset.js';
+export { deleteMyLogin, endOtherSignIns, exportMyData } from './accounts/privacy.js';
 export { confirmSignUp, sendSignUpCode } from './accounts/signUp.js';
 export {
   countReaders,
@@ -43,4 +44,5 @@ export { calculatePayroll, checkPayroll, getPayroll } from './payroll/runs.js';
 export { assignShifts, clearShifts, copyWeek } from './shifts/bulkShifts.js';
 export { deleteShift, saveShift } from './shifts/singleShift.js';
 export { deleteTemplate, saveTemplate } from './shifts/templates.js';
+export { importStaff, previewStaffList } from './staffImport/importStaff.js';
 export { closeTicket, raiseTicket, replyToTicket } from './tickets/tickets.js';

@@ -1,13 +1,17 @@
+import { limitAsync, uniq } from 'es-toolkit';
 import { anyone, managers } from '../core/access.js';
 import { readAll } from '../core/documents.js';
 import { transact } from '../core/transaction.js';
 import { passwordByCodeInput } from '../domain/inputs/accounts.js';
 import { idInput } from '../domain/inputs/common.js';
-import { Refusal, refuse } from '../domain/refusal.js';
+import { invitationsInput } from '../domain/inputs/staffImport.js';
+import { awaitsLogin, isUninvited } from '../domain/members.js';
+import { codeOfRefusal, refuse } from '../domain/refusal.js';
 import { claimLogin, findLogin, findMembership, memberRef, nullOn, tieLogin } from './logins.js';
 import { issueCode, redeemCode, refuseCode, sendMail } from './mailedCodes.js';
 
-const awaitsLogin = (member) => member.active && member.auth_user_id === null;
+// Mail servers allow few connections from one sender.
+const MAILS_AT_ONCE = 3;
 
 async function invite(context, { id, name, email, language }) {
   const { appUrl, auth, caller, company, docs, now } = context;
@@ -22,15 +26,22 @@ async function invite(context, { id, name, email, language }) {
 }
 
 /** For a member who is already saved: gives 'sent', or the code of what went wrong. */
-export async function tryToInvite(context, member) {
-  try {
-    await invite(context, member);
-    return 'sent';
-  } catch (error) {
-    if (error instanceof Refusal) return error.code;
-    throw error;
-  }
-}
+export const tryToInvite = (context, member) =>
+  invite(context, member).then(() => 'sent', codeOfRefusal);
+
+/** Invites those who never have been, so sending it again mails only the ones that failed. */
+export const inviteMembers = {
+  access: managers,
+  input: invitationsInput,
+  options: { timeoutSeconds: 300 },
+  async handle(context) {
+    const { db, docs, input } = context;
+    const found = await readAll(db, ...uniq(input.member_ids).map((id) => docs.members.doc(id)));
+    if (found.includes(null)) refuse('not-found');
+    const send = limitAsync((member) => tryToInvite(context, member), MAILS_AT_ONCE);
+    return { results: await Promise.all(found.filter(isUninvited).map((member) => send(member))) };
+  },
+};
 
 export const resendInvitation = {
   access: managers,

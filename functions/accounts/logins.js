@@ -43,8 +43,5 @@ export async function claimLogin(auth, existing, { email, password }) {
 }
 
 /** ID tokens outlive a revocation by an hour, so the member's record turns the older ones away. */
-export const endEarlierSignIns = (txn, ref, login) =>
-  txn.patch(ref, {
-    tokens_valid_from: Date.parse(login.tokensValidAfterTime) / 1000,
-    push_token: null,
-  });
+export const endSignInsBefore = (txn, ref, seconds) =>
+  txn.patch(ref, { tokens_valid_from: seconds, push_token: null });

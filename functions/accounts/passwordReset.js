@@ -1,7 +1,8 @@
 import { anyone } from '../core/access.js';
 import { transact } from '../core/transaction.js';
 import { passwordByCodeInput, resetCodeInput } from '../domain/inputs/accounts.js';
-import { claimLogin, endEarlierSignIns, findLogin, findMembership, memberRef } from './logins.js';
+import { SECOND } from '../domain/time.js';
+import { claimLogin, endSignInsBefore, findLogin, findMembership, memberRef } from './logins.js';
 import { issueCode, redeemCode, refuseCode, sendMail } from './mailedCodes.js';
 
 export const sendResetCode = {
@@ -26,7 +27,8 @@ export const resetPassword = {
     const login = await claimLogin(auth, existing, input);
     await transact(db, async (txn) => {
       const membership = await findMembership(txn, db, login.uid);
-      if (membership) endEarlierSignIns(txn, memberRef(db, membership.claims), login);
+      const revokedAt = Date.parse(login.tokensValidAfterTime) / SECOND;
+      if (membership) endSignInsBefore(txn, memberRef(db, membership.claims), revokedAt);
     });
   },
 };

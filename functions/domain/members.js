@@ -31,3 +31,7 @@ export const isLastingManager = (member) =>
   member.active &&
   member.auth_user_id !== null &&
   currentSpell(member).left === null;
+
+export const awaitsLogin = (member) => member.active && member.auth_user_id === null;
+
+export const isUninvited = (member) => awaitsLogin(member) && member.invited_at === null;

@@ -11,3 +11,9 @@ export class Refusal extends Error {
 export function refuse(code, details) {
   throw new Refusal(code, details);
 }
+
+/** For `.catch()`, where a refusal is an answer and any other error is still a fault. */
+export function codeOfRefusal(error) {
+  if (error instanceof Refusal) return error.code;
+  throw error;
+}

@@ -6,6 +6,7 @@ import * as en from './en/index.js';
 const i18n = createInstance();
 i18n.init({
   resources: { en: { ...en } },
+  lng: LANGUAGES[0],
   fallbackLng: LANGUAGES[0],
   // Mail and notices are plain text.
   interpolation: { escapeValue: false },
@@ -27,3 +28,12 @@ export const describeNotice = ({ kind, values }, language) =>
   compose(`notices:${kind}`, ['title', 'body'], values, language);
 
 export const nameOfLeaveType = (id, language) => i18n.t(`leaveTypes:${id}`, { lng: language });
+
+export const describeListProblem = ({ kind, values }, language) =>
+  i18n.t([`staffList:${kind}.${values.field}`, `staffList:${kind}`], {
+    lng: language,
+    replace: values,
+  });
+
+export const importedBalanceReason = (language) =>
+  i18n.t('staffList:importedBalance', { lng: language });

@@ -19,3 +19,10 @@ export const confirmationInput = object({ code });
 export const resetCodeInput = object({ email: email(), language });
 
 export const passwordByCodeInput = object({ email: email(), code, password: newPassword() });
+
+export const passwordInput = object({ current: password() });
+
+export const passwordChangeInput = passwordInput.shape({ password: newPassword() });
+
+/** Naming the address keeps a stray empty call from deleting anything. */
+export const loginDeletionInput = object({ email: email() });
