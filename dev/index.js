@@ -2,7 +2,6 @@
 import { registerRootComponent } from 'expo';
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
-import { connectFunctionsEmulator } from 'firebase/functions';
 import { App } from '../App';
 import { createBackend } from '../services/backend.service';
 import { connectFirebase } from '../services/firebase.service';
@@ -14,10 +13,10 @@ import { host, ports } from './app/stackAddress';
 const firebase = connectFirebase({ projectId: PROJECT_ID, apiKey: 'any', region: REGION });
 connectAuthEmulator(firebase.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
 connectFirestoreEmulator(firebase.db, host, ports.firestore);
-connectFunctionsEmulator(firebase.functions, host, ports.functions);
+const functionsUrl = `http://${host}:${ports.functions}/${PROJECT_ID}/${REGION}`;
 
 offerSampleCamera();
 
-const adapters = { backend: createBackend(firebase), push: createLocalPush() };
+const adapters = { backend: createBackend({ ...firebase, functionsUrl }), push: createLocalPush() };
 
 registerRootComponent(() => <App adapters={adapters} />);

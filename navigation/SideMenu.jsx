@@ -4,6 +4,8 @@ import { Count, Icon, Logo, Stack, Tappable, Text } from '../components/common';
 import { MANAGER_MENUS, MANAGER_TABS, MEMBER_MENU, MEMBER_TABS } from '../constants/destinations';
 import { CORNER, SIZE, SPACE } from '../constants/theme';
 import { useLook, useMembership, useWords } from '../hooks/common';
+import { useWaiting } from '../hooks/manager/useWaiting';
+import { useUnread } from '../hooks/staff/useInbox';
 
 const MANAGER_GROUPS = { overview: MANAGER_TABS, ...MANAGER_MENUS, mine: MEMBER_TABS };
 const STAFF_GROUPS = { mine: { ...MEMBER_TABS, ...MEMBER_MENU } };
@@ -39,10 +41,11 @@ function Entry({ name, icon, count, isCurrent, onPress }) {
   );
 }
 
-export function SideMenu({ current, counts = {}, onOpen }) {
+export function SideMenu({ current, onOpen }) {
   const { t } = useWords();
   const { colors } = useLook();
   const { top, bottom } = useSafeAreaInsets();
+  const counts = { ...useUnread(), ...useWaiting() };
   const groups = useMembership().isManager ? MANAGER_GROUPS : STAFF_GROUPS;
   const side = {
     width: 248,

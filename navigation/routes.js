@@ -11,6 +11,7 @@ import { Pair } from '../screens/kiosk/Pair';
 import { QrDisplay } from '../screens/kiosk/QrDisplay';
 import * as managerScreens from '../screens/manager';
 import * as memberScreens from '../screens/staff';
+import { DeleteLogin } from '../screens/staff/DeleteLogin';
 
 const WAYS_IN = { SignIn, SignUp, ForgotPassword, AcceptInvitation };
 
@@ -19,8 +20,8 @@ const SCREENS_BY_STAGE = {
   signedOut: { ...WAYS_IN, Pair },
   unpaired: { Pair, ...WAYS_IN },
   unconfirmed: { ConfirmEmail },
-  withoutCompany: { CreateCompany },
-  shutOut: { ShutOut, CreateCompany },
+  withoutCompany: { CreateCompany, DeleteLogin },
+  shutOut: { ShutOut, CreateCompany, DeleteLogin },
   kiosk: { QrDisplay },
   member: memberScreens,
 };

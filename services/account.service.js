@@ -1,10 +1,13 @@
 import { refuse } from '@tallydoor/functions/domain/refusal';
 import {
   createUserWithEmailAndPassword,
+  EmailAuthProvider,
   onIdTokenChanged,
+  reauthenticateWithCredential,
   signInWithCustomToken,
   signInWithEmailAndPassword,
   signOut,
+  updatePassword,
 } from 'firebase/auth';
 
 const REFUSALS = {
@@ -44,10 +47,22 @@ export function createAccountService(auth) {
 
   async function refreshToken({ force }) {
     await auth.authStateReady();
-    await auth.currentUser?.getIdToken(force).catch(explain);
+    return auth.currentUser?.getIdToken(force).catch(explain);
   }
 
+  const provePassword = (password) =>
+    reauthenticateWithCredential(
+      auth.currentUser,
+      EmailAuthProvider.credential(auth.currentUser.email, password),
+    ).catch((error) =>
+      REFUSALS[error.code] === 'sign-in-wrong'
+        ? refuse('password-wrong', { field: 'current' })
+        : explain(error),
+    );
+
   return {
+    provePassword,
+    changePassword: (password) => updatePassword(auth.currentUser, password).catch(explain),
     signIn: ({ email, password }) =>
       signInWithEmailAndPassword(auth, email, password).catch(explain),
     signUp: ({ email, password }) =>

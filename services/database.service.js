@@ -8,6 +8,8 @@ import {
   setDoc,
   where,
 } from 'firebase/firestore';
+import { isOnline } from './connection.service';
+import { reportError } from './crashReports.service';
 
 const recordOf = (snapshot) => (snapshot.exists() ? { ...snapshot.data(), id: snapshot.id } : null);
 
@@ -55,5 +57,9 @@ export const createDatabaseService = (db) => ({
   },
 
   /** For the few harmless fields that the rules let a member write on their own documents. */
-  write: (source, fields) => setDoc(doc(db, source.document), fields, { merge: true }),
+  async write(source, fields) {
+    // The SDK would queue it.
+    if (isOnline())
+      await setDoc(doc(db, source.document), fields, { merge: true }).catch(reportError);
+  },
 });

@@ -9,6 +9,7 @@ export function connectFirebase({ region, ...options }) {
   return {
     auth: initializeAuth(app, { persistence: signInStore }),
     db: getFirestore(app),
-    functions: getFunctions(app, region),
+    functions: getFunctions(app),
+    functionsUrl: `https://${region}-${options.projectId}.cloudfunctions.net`,
   };
 }

@@ -1,24 +1,70 @@
 // Every document and query that the app watches. `keep` stores a copy for use offline.
 import { timesheetId } from '@tallydoor/functions/domain/timesheetFormat';
 
+const NEWEST_FIRST = ['created_at', 'desc'];
+const PENDING = ['status', '==', 'pending'];
+
+const of = (memberId) => memberId && ['member_id', '==', memberId];
+const dated = (from, to) => [
+  ['date', '>=', from],
+  ['date', '<=', to],
+];
+
 export function sourcesFor({ companyId, memberId }) {
   const root = `companies/${companyId}`;
   // An id can come from an address that someone typed.
-  const one = (name, id, options) => ({
-    document: `${root}/${name}/${encodeURIComponent(id)}`,
+  const one = (name, id, keep) => ({ document: `${root}/${name}/${encodeURIComponent(id)}`, keep });
+  const many = (name, conditions = [], options = {}) => ({
+    collection: `${root}/${name}`,
+    where: conditions.filter(Boolean),
     ...options,
   });
-  const many = (name, options) => ({ collection: `${root}/${name}`, ...options });
 
   return {
-    company: () => ({ document: root, keep: true }),
-    branches: () => many('branches', { keep: true }),
-    member: (id) => one('members', id, { keep: id === memberId }),
-    members: () => many('members'),
-    any: (name, count = 1) => many(name, { limit: count }),
     record: (name, id) => one(name, id),
-    kiosks: () => many('kiosks'),
-    atWork: () => many('presence', { where: [['auto_close_at', '>', 0]] }),
-    timesheet: (id, month) => one('timesheets', timesheetId(id, month), { keep: id === memberId }),
+    all: (name, limit) => many(name, [], { limit }),
+    pending: (name) => many(name, [PENDING]),
+    company: () => ({ document: root, keep: true }),
+    branches: () => many('branches', [], { keep: true }),
+    member: (id) => one('members', id, id === memberId),
+
+    timesheet: (id, month) => one('timesheets', timesheetId(id, month), id === memberId),
+    atWork: () => many('presence', [['auto_close_at', '>', 0]]),
+    sessions: (from, to) => many('sessions', dated(from, to)),
+    shifts: (from, to, branchId) =>
+      many('shifts', [branchId && ['branch_id', '==', branchId], ...dated(from, to)]),
+
+    ownLeave: () => many('leaveRequests', [of(memberId)], { orderBy: NEWEST_FIRST, keep: true }),
+    decidedLeave: (id) =>
+      many('leaveRequests', [of(id), ['decided_at', '>', 0]], { orderBy: ['decided_at', 'desc'] }),
+    approvedLeave: (from, to) =>
+      many(
+        'leaveRequests',
+        [
+          ['status', '==', 'approved'],
+          ['to', '>=', from],
+          ['from', '<=', to],
+        ],
+        { orderBy: ['to'] },
+      ),
+
+    notices: () => many('notices', [of(memberId)], { orderBy: NEWEST_FIRST }),
+    announcements: (audiences) =>
+      many('announcements', [audiences && ['audience', 'in', audiences]], {
+        orderBy: NEWEST_FIRST,
+        keep: true,
+      }),
+    readMarkers: () => one('readMarkers', memberId, true),
+    tickets: (id) => many('tickets', [of(id)], { orderBy: ['updated_at', 'desc'] }),
+    openTickets: () => many('tickets', [['status', '==', 'open']]),
+    messages: (ticket) =>
+      many('ticketMessages', [of(ticket.member_id), ['ticket_id', '==', ticket.id]]),
+
+    corrections: (id, date) => many('corrections', [of(id), ['date', '==', date]]),
+    flaggedSessions: () => many('sessions', [['flagged', '==', true]]),
+    overtimeSessions: (minutes) => many('sessions', [['unreviewed_overtime', '>', minutes]]),
+    audit: (id) => many('audit', [of(id)], { orderBy: ['at', 'desc'] }),
+    payAdjustments: (id, month) => many('payAdjustments', [of(id), ['month', '==', month]]),
+    payrollRow: (id, month) => one('payrollRows', timesheetId(id, month)),
   };
 }

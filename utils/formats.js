@@ -1,6 +1,7 @@
 import { weekOf } from '@tallydoor/functions/domain/calendar';
 import { clockAt, dateAt, SECOND } from '@tallydoor/functions/domain/time';
 import { formatDate, LOCALES } from '@tallydoor/functions/localization/dates';
+import { memoize } from 'es-toolkit';
 
 const A_WEEK = weekOf('2024-01-01');
 
@@ -8,8 +9,8 @@ const A_WEEK = weekOf('2024-01-01');
 export function createFormats({ t, language, timezone, currency }) {
   const { code } = LOCALES[language].dateFns;
   const numbers = new Intl.NumberFormat(code, { maximumFractionDigits: 2 });
-  const cents = { style: 'currency', currency, minimumFractionDigits: 2, maximumFractionDigits: 2 };
-  const money = currency && new Intl.NumberFormat(code, cents);
+  const cents = { style: 'currency', minimumFractionDigits: 2, maximumFractionDigits: 2 };
+  const moneyIn = memoize((unit) => new Intl.NumberFormat(code, { ...cents, currency: unit }));
   const date = (text, style = 'day') => formatDate(text, style, language);
   const clock = (instant) => clockAt(instant, timezone);
 
@@ -21,9 +22,10 @@ export function createFormats({ t, language, timezone, currency }) {
     moment: (instant) => `${date(dateAt(instant, timezone))}, ${clock(instant)}`,
     span: ({ start, end }) => `${clock(start)}–${clock(end)}`,
     number: (value) => numbers.format(value),
-    money: (value) => money.format(Number(value)),
+    money: (value, unit = currency) => moneyIn(unit).format(Number(value)),
+    days: (count) => t('common.days', { count, number: numbers.format(count) }),
     duration(total) {
-      const [hours, minutes] = [Math.floor(total / 60), total % 60];
+      const [hours, minutes] = [numbers.format(Math.floor(total / 60)), total % 60];
       if (minutes === 0) return t('common.duration.hours', { hours });
       return t(hours > 0 ? 'common.duration.both' : 'common.duration.minutes', { hours, minutes });
     },

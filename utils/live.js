@@ -18,3 +18,7 @@ export const mapLive = (live, convert) => ({
   ...live,
   data: live.data === undefined ? undefined : convert(live.data),
 });
+
+/** A combined value is not found when one of these parts is not. */
+export const requireLive = (live, ...parts) =>
+  mapLive(live, (data) => (parts.some((part) => data[part] === null) ? null : data));

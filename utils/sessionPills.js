@@ -19,9 +19,13 @@ export const overtimePill = (minutes, { t, format }) =>
     label: t('history.overtime', { length: format.duration(minutes) }),
   };
 
+export const absencePill = (count, { t }) =>
+  count > 0 && { tone: 'error', icon: 'close-circle', label: t('stats.absentCount', { count }) };
+
 export const checkInPills = (session, words) => [
   latePill(session.late_minutes, words),
   outsidePill(session.in_outside_m, words),
+  session.corrected && { icon: 'create', label: words.t('history.corrected') },
 ];
 
 export const checkOutPills = (session, words) => [

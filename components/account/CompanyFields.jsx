@@ -6,21 +6,21 @@ export function CompanyFields({ form }) {
   const { t } = useWords();
   return (
     <>
-      <TextField kind="name" label={t('company.name')} {...form.field('name')} />
+      <TextField kind="name" label={t('company.fields.name')} {...form.field('name')} />
       <LookupField
-        label={t('company.timezone')}
+        label={t('company.fields.timezone')}
         hint={t('company.timezoneHint')}
         options={timeZoneOptions(form.values.timezone)}
         {...form.field('timezone')}
       />
       <LookupField
-        label={t('company.currency')}
+        label={t('company.fields.currency')}
         options={CURRENCY_OPTIONS}
         {...form.field('currency')}
       />
       <TextField
         kind="whole"
-        label={t('company.grace')}
+        label={t('company.fields.grace_minutes')}
         hint={t('company.graceHint')}
         unit={t('common.units.minutes')}
         {...form.field('grace_minutes')}

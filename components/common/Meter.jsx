@@ -1,4 +1,5 @@
 import { ProgressBar } from 'react-native-paper';
+import { useWords } from '../../hooks/common';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
@@ -14,5 +15,15 @@ export function Meter({ share, label }) {
         {label}
       </Text>
     </Stack>
+  );
+}
+
+/** How far a long job is, while it runs. */
+export function Progress({ progress }) {
+  const { t } = useWords();
+  return (
+    progress && (
+      <Meter share={progress.done / progress.total} label={t('common.progress', progress)} />
+    )
   );
 }

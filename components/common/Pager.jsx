@@ -1,10 +1,10 @@
-import { plusMonths } from '@tallydoor/functions/domain/calendar';
+import { plusDays, plusMonths, weekOf } from '@tallydoor/functions/domain/calendar';
 import { useWords } from '../../hooks/common';
 import { IconButton } from './Button';
 import { Inline } from './Stack';
 import { Text } from './Text';
 
-export function Pager({ unit, title, onStep }) {
+function Pager({ unit, title, onStep }) {
   const { t } = useWords();
   return (
     <Inline>
@@ -29,4 +29,13 @@ export function MonthPager({ month, onChange }) {
   const { format } = useWords();
   const step = (count) => onChange(plusMonths(month, count));
   return <Pager unit="month" title={format.date(month, 'month')} onStep={step} />;
+}
+
+export function WeekPager({ date, onChange }) {
+  const { format } = useWords();
+  const week = weekOf(date);
+  const title = `${format.date(week[0], 'short')} – ${format.date(week.at(-1), 'full')}`;
+  return (
+    <Pager unit="week" title={title} onStep={(count) => onChange(plusDays(date, 7 * count))} />
+  );
 }

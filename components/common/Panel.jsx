@@ -20,10 +20,13 @@ export function Panel({ pad = 'lg', gap = 'lg', style, ...props }) {
 
 export const RowDivider = () => <Divider bold style={{ marginHorizontal: SPACE.lg }} />;
 
+/** Rows in one panel, or nothing if there are none. */
 export function RowPanel({ children }) {
+  const rows = Children.toArray(children);
+  if (rows.length === 0) return null;
   return (
     <Panel pad={null} gap={null}>
-      {Children.toArray(children).map((row, index) => (
+      {rows.map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <RowDivider />}
           {row}

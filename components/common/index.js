@@ -5,6 +5,7 @@ export * from './Figures';
 export * from './Icon';
 export * from './LoadingRows';
 export * from './Logo';
+export * from './MenuButton';
 export * from './MessagePanel';
 export * from './Meter';
 export * from './Monogram';

@@ -10,7 +10,7 @@ import { Row, RowDivider } from '../common';
 export function ScanRows({ session }) {
   const words = useWords();
   const { t, format } = words;
-  const { branchName, company } = useMembership();
+  const { company } = useMembership();
 
   const rowFor = (instant, place) => {
     const date = dateAt(instant, company.timezone);
@@ -26,7 +26,7 @@ export function ScanRows({ session }) {
         tone="success"
         title={t('scan.check_in')}
         pills={[isOpen(session) && statusPill(t, 'working'), ...checkInPills(session, words)]}
-        {...rowFor(session.check_in, branchName(session.branch_id))}
+        {...rowFor(session.check_in, format.branch(session.branch_id))}
       />
       {!isOpen(session) && (
         <>

@@ -4,7 +4,7 @@ import { SIZE, SPACE } from '../../constants/theme';
 import { useGo, useIsDesk, useWords } from '../../hooks/common';
 import { Button, IconButton, Inline, Spinner, Stack, Text } from '../common';
 
-export function Header({ title, action, isRefreshing }) {
+export function Header({ title, subtitle, action, isRefreshing }) {
   const { t } = useWords();
   const { name } = useRoute();
   const go = useGo();
@@ -20,14 +20,16 @@ export function Header({ title, action, isRefreshing }) {
       {hasBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={go.back} />}
       {!hasBack && !isDesk && <Stack style={side} />}
       <Inline grow justify={isDesk ? 'flex-start' : 'center'}>
-        <Text
-          type={isDesk ? 'title' : 'heading'}
-          role="heading"
-          numberOfLines={2}
-          style={{ flexShrink: 1 }}
-        >
-          {title ?? t(`screens.${name}`)}
-        </Text>
+        <Stack align={isDesk ? 'flex-start' : 'center'} style={{ flexShrink: 1 }}>
+          <Text type={isDesk ? 'title' : 'heading'} role="heading" numberOfLines={2}>
+            {title ?? t(`screens.${name}`)}
+          </Text>
+          {Boolean(subtitle) && (
+            <Text type="detail" color="muted" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          )}
+        </Stack>
         {isRefreshing && <Spinner />}
       </Inline>
       <Stack style={side}>{action && <Action {...action} />}</Stack>

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
 import { CORNER, SPACE } from '../../constants/theme';
 import { useLook, useWords } from '../../hooks/common';
-import { MessagePanel, RowDivider, Stack } from '../common';
+import { Button, MessagePanel, RowDivider, Stack } from '../common';
 import { Loaded } from './Loaded';
 import { Frame, useColumn } from './Screen';
 
@@ -32,13 +32,13 @@ function PanelSlice({ isFirst, isLast, children }) {
 }
 
 /** A screen of as many rows as `live` holds, of which only the visible ones are drawn. */
-export function ListScreen({ controls, renderRow, empty, isFiltered, footer, ...frame }) {
+export function ListScreen({ controls, renderRow, empty, isFiltered, ...frame }) {
   const { t } = useWords();
   const column = useColumn(frame.wide);
   const rows = frame.live.data ?? [];
   const nothing = isFiltered
     ? { icon: 'search', ...t('common.noMatch', { returnObjects: true }) }
-    : empty;
+    : { action: frame.action, ...empty };
 
   return (
     <Frame {...frame}>
@@ -68,7 +68,9 @@ export function ListScreen({ controls, renderRow, empty, isFiltered, footer, ...
         )}
         ListFooterComponent={
           <Stack gap="md" pad="lg" style={column}>
-            {footer}
+            {frame.live.showMore && (
+              <Button label={t('common.showMore')} onPress={frame.live.showMore} />
+            )}
           </Stack>
         }
       />

@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import { useRecord } from '../../hooks/common';
 import { Screen } from './Screen';
 
@@ -7,7 +8,7 @@ export function RecordScreen({ collection, newTitle, children }) {
   const isNew = live.data && !live.data.id;
   return (
     <Screen live={live} title={isNew ? newTitle : undefined}>
-      {children}
+      {(record) => <Fragment key={record.id}>{children(record)}</Fragment>}
     </Screen>
   );
 }

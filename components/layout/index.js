@@ -4,3 +4,4 @@ export * from './ListScreen';
 export * from './Loaded';
 export * from './RecordScreen';
 export * from './Screen';
+export * from './TableScreen';

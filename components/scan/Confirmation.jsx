@@ -1,7 +1,17 @@
 import { SPACE } from '../../constants/theme';
 import { useGo, useWords } from '../../hooks/common';
+import { useForgottenCheckOut } from '../../hooks/staff/useSessionForm';
 import { checkInPills, checkOutPills } from '../../utils/sessionPills';
 import { Button, Callout, IconTile, Panel, Pills, Stack, Text } from '../common';
+
+function ForgottenOffer({ session }) {
+  const { t } = useWords();
+  return (
+    <Callout tone="warning" message={t('corrections.forgot.message')}>
+      <Button {...useForgottenCheckOut(session)} />
+    </Callout>
+  );
+}
 
 export function Confirmation({ answer }) {
   const words = useWords();
@@ -32,6 +42,7 @@ export function Confirmation({ answer }) {
           <Pills justify="center" pills={(isIn ? checkInPills : checkOutPills)(session, words)} />
         </Stack>
       </Panel>
+      {session.doubtful_check_out && <ForgottenOffer session={session} />}
       <Button kind="filled" label={t('common.done')} onPress={() => go.to('Today')} />
     </>
   );

@@ -4,8 +4,11 @@ import { Inline, Monogram, Panel, Pills, Stack, Text } from '../common';
 
 export function PersonPanel({ member }) {
   const words = useWords();
-  const { company, branchName } = useMembership();
-  const workplace = { icon: 'storefront', label: branchName(member.branch_id) ?? company.name };
+  const { company } = useMembership();
+  const workplace = {
+    icon: 'storefront',
+    label: words.format.branch(member.branch_id) ?? company.name,
+  };
   return (
     <Panel>
       <Inline gap="md" align="flex-start">

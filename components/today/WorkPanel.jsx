@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '@tallydoor/functions/domain/time';
 import { Divider } from 'react-native-paper';
-import { useMembership, useNow, useWords } from '../../hooks/common';
+import { useNow, useWords } from '../../hooks/common';
 import { stopwatch } from '../../utils/formats';
 import { statusPill } from '../../utils/statusLooks';
 import { Figures, Inline, Panel, Pill, Stack, Text } from '../common';
@@ -18,7 +18,6 @@ function Timer({ closedMinutes, open }) {
 
 export function WorkPanel({ open, sessions, worked }) {
   const { t, format } = useWords();
-  const { branchName } = useMembership();
   return (
     <Panel>
       <Inline justify="space-between" wrap>
@@ -26,7 +25,7 @@ export function WorkPanel({ open, sessions, worked }) {
         {open && (
           <Text type="detail" color="secondary">
             {t('today.since', {
-              branch: branchName(open.branch_id),
+              branch: format.branch(open.branch_id),
               time: format.clock(open.check_in),
             })}
           </Text>

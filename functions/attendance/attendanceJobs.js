@@ -1,7 +1,7 @@
 import { forEachDue } from '../core/dueRecords.js';
 import { isWhollyCovered } from '../domain/hours/leaveCover.js';
+import { shiftValues } from '../domain/shifts.js';
 import { notify } from '../notices/notify.js';
-import { shiftValues } from '../shifts/shiftNotices.js';
 import { changeTimesheet } from '../timesheets/changeTimesheet.js';
 import { readRecords } from '../timesheets/readRecords.js';
 

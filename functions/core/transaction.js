@@ -31,8 +31,10 @@ class Transaction {
     return record ?? refuse('not-found');
   }
 
+  /** Matches what is stored, and gives it with this transaction's own writes applied. */
   async find(query) {
-    return (await this.#native.get(query)).docs.map(recordOf);
+    const { docs } = await this.#native.get(query);
+    return docs.map((snapshot) => this.#current(snapshot.ref, recordOf(snapshot))).filter(Boolean);
   }
 
   async exists(query) {
@@ -64,8 +66,7 @@ class Transaction {
     }
   }
 
-  #current(ref) {
-    const stored = this.#known.get(ref.path);
+  #current(ref, stored = this.#known.get(ref.path)) {
     const write = this.#writes.get(ref.path);
     if (!write) return stored;
     return write.fields && { ...(write.whole ? {} : stored), ...write.fields, id: ref.id };

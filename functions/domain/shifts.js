@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit';
 import { plusDays } from './calendar.js';
 import { isEmployedOn } from './employment.js';
 import { dayLeaveOn, isHourly } from './hours/leaveCover.js';
@@ -29,6 +30,10 @@ export const patternOf = (shift, timezone) => ({
   start: clockAt(shift.start, timezone),
   end: clockAt(shift.end, timezone),
 });
+
+/** What a notice says of a shift. */
+export const shiftValues = (shift, timezone) =>
+  pick(patternOf(shift, timezone), ['date', 'start', 'end']);
 
 /** Its id is the member and the start, so a shift that moves is a new one, with a new reminder. */
 export const shiftFor = (member, shift, requestId) => ({

@@ -1,9 +1,5 @@
-import { pick } from 'es-toolkit';
-import { patternOf } from '../domain/shifts.js';
+import { shiftValues } from '../domain/shifts.js';
 import { notify } from '../notices/notify.js';
-
-export const shiftValues = (shift, timezone) =>
-  pick(patternOf(shift, timezone), ['date', 'start', 'end']);
 
 /** One notice, however many shifts were 'Added', 'Changed' or 'Removed'. */
 export function notifyOfShifts(txn, context, member, change, shifts) {

@@ -20,7 +20,7 @@ function useLeaveQuestion(hasUnsavedWork) {
  * A form that is checked by its function's own schema. `field(name)` gives a field its props.
  * A refusal that names a field shows under it, and any other as the form's `error`.
  */
-export function useForm({ schema, initialValues, onSubmit, asksBeforeLeaving = true }) {
+export function useForm({ schema, initialValues, onSubmit, nextValues, asksBeforeLeaving = true }) {
   const { t } = useWords();
   const explain = useExplain();
   const [refusal, setRefusal] = useState(null);
@@ -33,7 +33,7 @@ export function useForm({ schema, initialValues, onSubmit, asksBeforeLeaving = t
       setRefusal(null);
       try {
         await onSubmit(examine(schema, values).value);
-        resetForm({ values });
+        resetForm({ values: nextValues?.() ?? values });
       } catch (error) {
         setRefusal({ field: error.details?.field, text: explain(error) });
       }
@@ -54,16 +54,21 @@ export function useForm({ schema, initialValues, onSubmit, asksBeforeLeaving = t
     formik.setFieldValue(name, value);
   }
 
-  const hasMarkedFields = problems || refusal?.field;
+  const submit = () => formik.isSubmitting || formik.submitForm();
+  // A refusal can name a field that this form does not show.
+  const hasMarkedFields = problems || refusal?.field in schema.fields;
   return {
     values: formik.values,
     set,
+    clearRefusal: () => setRefusal(null),
     field: (name) => ({
       value: getIn(formik.values, name),
       onChange: (value) => set(name, value),
       error: errorOf(name),
     }),
-    submit: () => formik.isSubmitting || formik.submitForm(),
+    submit,
+    submitWith: (values) =>
+      formik.isSubmitting || formik.setValues({ ...formik.values, ...values }).then(submit),
     busy: formik.isSubmitting,
     error: hasMarkedFields ? t('refusals.invalid-input') : refusal?.text,
   };

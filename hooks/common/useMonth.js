@@ -1,14 +1,22 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { firstOfMonth, isDate, monthOf } from '@tallydoor/functions/domain/calendar';
+import { firstOfMonth, isDate, monthOf, plusMonths } from '@tallydoor/functions/domain/calendar';
 import { useToday } from './useNow';
 
-/** The month that a screen shows. It lives in the screen's address. */
-export function useMonth() {
+/** A choice that lives in the screen's address, so that a link or a reload keeps it. */
+function useParam(name, isValid, fallback) {
   const navigation = useNavigation();
-  const asked = useRoute().params?.month;
-  const current = monthOf(useToday());
+  const asked = useRoute().params?.[name];
   return {
-    month: isDate(firstOfMonth(asked)) ? asked : current,
-    onChange: (month) => navigation.setParams({ month }),
+    [name]: isValid(asked) ? asked : fallback,
+    onChange: (value) => navigation.setParams({ [name]: value }),
   };
 }
+
+export const useMonth = (monthsAgo = 0) =>
+  useParam(
+    'month',
+    (month) => isDate(firstOfMonth(month)),
+    plusMonths(monthOf(useToday()), -monthsAgo),
+  );
+
+export const useDate = () => useParam('date', isDate, useToday());

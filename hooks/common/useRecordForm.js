@@ -10,7 +10,7 @@ import { useWords } from './useWords';
 export const useNewId = () => useState(newId)[0];
 
 /** A form that saves one record through `callable`, and by default says so and goes back. */
-export function useRecordForm({ callable, schema, values, done, onSaved }) {
+export function useRecordForm({ callable, schema, values, complete, done, onSaved }) {
   const { t } = useWords();
   const call = useCall();
   const go = useGo();
@@ -20,7 +20,7 @@ export function useRecordForm({ callable, schema, values, done, onSaved }) {
     schema,
     initialValues: { id, ...values },
     async onSubmit(input) {
-      const reply = await call(callable, input);
+      const reply = await call(callable, complete?.(input) ?? input);
       if (onSaved) return onSaved(reply, input);
       showToast('success', done ?? t('common.saved'));
       return go.back();

@@ -3,8 +3,10 @@ import { noop } from 'es-toolkit';
 import { useEffect, useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { accountChanged } from '../../redux/sessionSlice';
-import { identifyInCrashReports } from '../../services/crashReports.service';
+import { identifyInCrashReports, reportError } from '../../services/crashReports.service';
 import { appVersion, whileInFront } from '../../services/device.service';
+import { forgetFiles } from '../../services/files.service';
+import { scheduleReminders } from '../../services/reminders.service';
 import { sourcesFor } from '../../services/sources.service';
 import { combineLive } from '../../utils/live';
 import { byName } from '../../utils/search';
@@ -82,6 +84,11 @@ export function useSession() {
   useEffect(() => {
     identifyInCrashReports(account?.uid);
   }, [account]);
+  useEffect(() => {
+    if (stage !== 'signedOut' && stage !== 'shutOut') return;
+    forgetFiles();
+    scheduleReminders([]).catch(reportError);
+  }, [stage]);
   useEffect(() => {
     // The login may have been revoked or moved to another company. A new token tells which.
     if (stage === 'shutOut') backend.refreshToken({ force: true }).catch(noop);

@@ -13,8 +13,9 @@ const formatsFor = memoize(
 export function useWords() {
   const { t } = useTranslation();
   const { language } = i18n;
-  const { timezone, currency } = useMembership()?.company ?? {};
+  const { company: { timezone, currency } = {}, branchName } = useMembership() ?? {};
+  const format = { ...formatsFor({ language, timezone, currency }), branch: branchName };
   const options = (key) =>
     Object.entries(t(key, { returnObjects: true })).map(([value, label]) => ({ value, label }));
-  return { t, options, language, format: formatsFor({ language, timezone, currency }) };
+  return { t, options, language, format };
 }

@@ -1,13 +1,10 @@
 import { useMemo, useState } from 'react';
-import { byName, search } from '../../utils/search';
-import { useLive, useMembership } from '../common';
+import { mapLive } from '../../utils/live';
+import { search } from '../../utils/search';
+import { useNamed } from '../common';
 
-/** Every member by name, leavers too. */
-export function useMembers() {
-  const live = useLive(useMembership().sources.members());
-  const data = useMemo(() => live.data && byName(live.data), [live.data]);
-  return { ...live, data };
-}
+export const useActiveMembers = () =>
+  mapLive(useNamed('members'), (members) => members.filter((member) => member.active));
 
 /** The search box and branch choice above a list of people, and the people that they leave. */
 export function usePeopleFilter(people) {

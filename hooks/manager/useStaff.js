@@ -12,21 +12,23 @@ import { showToast } from '../../utils/toast';
 import {
   useGo,
   useMembership,
+  useNamed,
   useRecordAction,
   useRecordForm,
   useToday,
   useWords,
 } from '../common';
-import { useMembers, usePeopleFilter } from './usePeople';
+import { usePeopleFilter } from './usePeople';
 
 export function useStaffList() {
-  const members = useMembers();
+  const members = useNamed('members');
   const filter = usePeopleFilter(members);
   const [group, setGroup] = useState('current');
   const hasLeavers = members.data?.some((member) => !member.active);
   const showsActive = group === 'current' || !hasLeavers;
   return {
     filter,
+    everyone: members.data ?? [],
     group: hasLeavers && { value: group, onChange: setGroup },
     staff: mapLive(filter.people, (people) =>
       people.filter(({ active }) => active === showsActive),

@@ -25,7 +25,8 @@ export function useScan() {
 
   const answer = outcome?.answer;
   useEffect(() => {
-    if (!answer || answer.action === 'ignored') return undefined;
+    // An answer that needs a second look stays until it is dismissed.
+    if (!answer?.session || answer.session.doubtful_check_out) return undefined;
     const timer = setTimeout(() => go.to('Today'), CONFIRMATION_TIME);
     return () => clearTimeout(timer);
   }, [answer, go]);

@@ -4,10 +4,11 @@ import { Submit, TextField } from '../../components/fields';
 import { DoorScreen } from '../../components/layout';
 import { useCreateCompany } from '../../hooks/account/useCreateCompany';
 import { useSignOut } from '../../hooks/account/useSignOut';
-import { useWords } from '../../hooks/common';
+import { useGo, useWords } from '../../hooks/common';
 
 export function CreateCompany() {
   const { t } = useWords();
+  const go = useGo();
   const form = useCreateCompany();
   return (
     <DoorScreen title={t('company.create.title')} message={t('company.create.message')}>
@@ -22,6 +23,7 @@ export function CreateCompany() {
       <Submit form={form} label={t('screens.CreateCompany')} />
       <Callout message={t('company.create.invited')} />
       <Button kind="plain" {...useSignOut()} />
+      <Button kind="plain" label={t('screens.DeleteLogin')} onPress={() => go.to('DeleteLogin')} />
     </DoorScreen>
   );
 }

@@ -10,6 +10,7 @@ export function ShutOut() {
     <DoorScreen title={t('screens.ShutOut')} message={t('account.shutOut')}>
       <Button kind="filled" {...useSignOut()} />
       <Button label={t('screens.CreateCompany')} onPress={() => go.to('CreateCompany')} />
+      <Button kind="plain" label={t('screens.DeleteLogin')} onPress={() => go.to('DeleteLogin')} />
     </DoorScreen>
   );
 }

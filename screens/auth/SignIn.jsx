@@ -1,4 +1,5 @@
 import { CredentialsForm } from '../../components/account/CredentialsForm';
+import { LanguageChoice } from '../../components/account/LanguageChoice';
 import { Button, Row, RowPanel } from '../../components/common';
 import { DoorScreen } from '../../components/layout';
 import { useSignIn } from '../../hooks/account/useSignIn';
@@ -29,6 +30,7 @@ export function SignIn() {
           />
         ))}
       </RowPanel>
+      <LanguageChoice />
     </DoorScreen>
   );
 }

@@ -11,7 +11,7 @@ export function Branches() {
     <ListScreen
       live={useBranches()}
       action={add}
-      empty={{ icon: 'storefront', action: add, ...t('branches.empty', { returnObjects: true }) }}
+      empty={{ icon: 'storefront', ...t('branches.empty', { returnObjects: true }) }}
       renderRow={({ id, name, lat, radius_m: radius }) => (
         <Row
           icon="storefront"

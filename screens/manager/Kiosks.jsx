@@ -1,26 +1,25 @@
 import { Pill, Row } from '../../components/common';
 import { ListScreen } from '../../components/layout';
-import { useGo, useMembership, useWords } from '../../hooks/common';
+import { useGo, useWords } from '../../hooks/common';
 import { useKiosks } from '../../hooks/manager/useKiosks';
 import { dotted } from '../../utils/formats';
 import { statusPill } from '../../utils/statusLooks';
 
 export function Kiosks() {
   const { t, format } = useWords();
-  const { branchName } = useMembership();
   const go = useGo();
   const add = { icon: 'add', label: t('kiosk.add'), onPress: () => go.to('KioskEdit') };
   return (
     <ListScreen
       live={useKiosks()}
       action={add}
-      empty={{ icon: 'qr-code', action: add, ...t('kiosk.empty', { returnObjects: true }) }}
+      empty={{ icon: 'qr-code', ...t('kiosk.empty', { returnObjects: true }) }}
       renderRow={({ id, label, branch_id: branchId, last_seen: seen, status, revoked }) => (
         <Row
           icon="tablet-portrait"
           title={label}
           detail={dotted(
-            branchName(branchId),
+            format.branch(branchId),
             seen && t('kiosk.lastSeen', { when: format.moment(seen) }),
           )}
           trailing={<Pill {...statusPill(t, status)} />}

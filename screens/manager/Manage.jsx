@@ -4,8 +4,14 @@ import { Greeting } from '../../components/today/Greeting';
 import { MANAGER_MENUS } from '../../constants/destinations';
 import { useGo, useMembership, useWords } from '../../hooks/common';
 import { useSetUp } from '../../hooks/manager/useSetUp';
+import { useWaiting } from '../../hooks/manager/useWaiting';
 
-const GROUP_ICONS = { company: 'business' };
+const GROUP_ICONS = {
+  planning: 'calendar-number',
+  inbox: 'mail',
+  monthEnd: 'cash',
+  company: 'business',
+};
 
 function SetUpSteps({ steps }) {
   const { t } = useWords();
@@ -36,6 +42,7 @@ function SetUpSteps({ steps }) {
 export function Manage() {
   const { t } = useWords();
   const { company } = useMembership();
+  const waiting = useWaiting();
   return (
     <Screen bare>
       <Greeting title={company.name} />
@@ -47,7 +54,7 @@ export function Manage() {
           tone="accent"
           {...t(`manage.groups.${group}`, { returnObjects: true })}
         >
-          <TileMenu menu={menu} />
+          <TileMenu menu={menu} counts={waiting} />
         </TitledPanel>
       ))}
     </Screen>

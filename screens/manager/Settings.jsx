@@ -16,10 +16,25 @@ export function Settings() {
       <TitledPanel icon="trending-up" title={t('common.overtime')}>
         <TextField
           kind="decimal"
-          label={t('company.multiplier')}
+          label={t('company.fields.overtime_multiplier')}
           hint={t('company.multiplierHint')}
           unit="×"
           {...form.field('overtime_multiplier')}
+        />
+        <TextField
+          optional
+          kind="decimal"
+          label={t('company.fields.weekly_overtime_hours')}
+          hint={t('company.weeklyHint')}
+          unit={t('common.units.hours')}
+          {...form.field('weekly_overtime_hours')}
+        />
+        <TextField
+          kind="whole"
+          label={t('company.fields.review_overtime_minutes')}
+          hint={t('company.reviewHint')}
+          unit={t('common.units.minutes')}
+          {...form.field('review_overtime_minutes')}
         />
       </TitledPanel>
       <Submit form={form} label={t('common.save')} />

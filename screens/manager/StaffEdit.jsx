@@ -1,4 +1,5 @@
-import { Button, Callout, TitledPanel } from '../../components/common';
+import { awaitsLogin } from '@tallydoor/functions/domain/members';
+import { Button, Callout, Panel, TitledPanel } from '../../components/common';
 import {
   BranchField,
   DateField,
@@ -6,6 +7,7 @@ import {
   Submit,
   SwitchField,
   TextField,
+  WeekdaysField,
 } from '../../components/fields';
 import { RecordScreen } from '../../components/layout';
 import { PayFields } from '../../components/staff/PayFields';
@@ -19,7 +21,7 @@ function StaffForm({ member }) {
   const device = member.bound_device_name ?? t('profile.unnamedDevice');
   return (
     <>
-      {member.active && !member.auth_user_id && (
+      {awaitsLogin(member) && (
         <Callout message={t('staff.awaitsLogin')}>
           <Button icon="mail" {...resend} />
         </Callout>
@@ -48,6 +50,24 @@ function StaffForm({ member }) {
           hint={t('staff.leftHint')}
           {...form.field('left')}
         />
+        <WeekdaysField
+          label={t('staff.usualWeek')}
+          hint={t('staff.usualWeekHint')}
+          {...form.field('usual_week.weekdays')}
+        />
+        <TextField
+          kind="whole"
+          label={t('staff.usualDay')}
+          unit={t('common.units.minutes')}
+          {...form.field('usual_week.minutes')}
+        />
+        {member.id && (
+          <Button
+            icon="airplane"
+            label={t('screens.Balances')}
+            onPress={() => go.to('Balances', { member: member.id })}
+          />
+        )}
       </TitledPanel>
       <PayFields form={form} onAdd={addPay} onRemove={removePay} />
       <TitledPanel
@@ -62,6 +82,16 @@ function StaffForm({ member }) {
         />
         {member.bound_device_id && <Button icon="refresh" {...resetDevice} />}
       </TitledPanel>
+      {member.id && (
+        <Panel>
+          <TextField
+            optional
+            label={t('staff.reason')}
+            hint={t('staff.reasonHint')}
+            {...form.field('reason')}
+          />
+        </Panel>
+      )}
       <Submit form={form} label={t(member.id ? 'common.save' : 'staff.saveAndInvite')} />
       {member.id && (
         <Button

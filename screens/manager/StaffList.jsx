@@ -1,17 +1,17 @@
-import { Row, Segments } from '../../components/common';
+import { Button, Row, Segments } from '../../components/common';
 import { PeopleFilter } from '../../components/fields';
 import { ListScreen } from '../../components/layout';
-import { useGo, useMembership, useWords } from '../../hooks/common';
+import { InviteButton } from '../../components/staff/InviteButton';
+import { useGo, useWords } from '../../hooks/common';
 import { useStaffList } from '../../hooks/manager/useStaff';
 import { dotted } from '../../utils/formats';
 import { memberPills } from '../../utils/memberPills';
 
 export function StaffList() {
   const words = useWords();
-  const { t, options } = words;
-  const { branchName } = useMembership();
+  const { t, options, format } = words;
   const go = useGo();
-  const { filter, group, staff } = useStaffList();
+  const { filter, group, staff, everyone } = useStaffList();
   return (
     <ListScreen
       isFiltered
@@ -19,6 +19,12 @@ export function StaffList() {
       action={{ icon: 'add', label: t('staff.add'), onPress: () => go.to('StaffEdit') }}
       controls={
         <>
+          <Button
+            icon="document-attach"
+            label={t('screens.StaffImport')}
+            onPress={() => go.to('StaffImport')}
+          />
+          <InviteButton members={everyone} />
           <PeopleFilter filter={filter} />
           {group && (
             <Segments label={t('common.show')} options={options('staff.groups')} {...group} />
@@ -29,9 +35,9 @@ export function StaffList() {
         <Row
           person={member.name}
           title={member.name}
-          detail={dotted(branchName(member.branch_id), member.email)}
+          detail={dotted(format.branch(member.branch_id), member.email)}
           pills={memberPills(member, words)}
-          onPress={() => go.to('StaffEdit', { id: member.id })}
+          onPress={() => go.to('Person', { id: member.id })}
         />
       )}
     />

@@ -1,35 +1,62 @@
+import { isAbsent } from '@tallydoor/functions/domain/hours/days';
 import { groupBy } from 'es-toolkit';
-import { MessagePanel, MonthPager, RowPanel, Section, Text } from '../../components/common';
+import { MessagePanel, MonthPager, Pill, Row, RowPanel } from '../../components/common';
 import { ScanRows } from '../../components/history/ScanRows';
 import { Screen } from '../../components/layout';
-import { useWords } from '../../hooks/common';
+import { useGo, useNow, useWords } from '../../hooks/common';
+import { useTimeFixes } from '../../hooks/staff/useDay';
 import { useMonthSheet } from '../../hooks/staff/useMonthSheet';
+import { statusPill } from '../../utils/statusLooks';
 
-function Days({ sessions, days }) {
+function DayCard({ date, day, sessions, member }) {
   const { t, format } = useWords();
-  if (sessions.length === 0)
+  const go = useGo();
+  return (
+    <RowPanel>
+      <Row
+        title={format.date(date, 'long')}
+        value={sessions.length > 0 ? format.duration(day.worked) : undefined}
+        trailing={sessions.length === 0 && <Pill {...statusPill(t, 'absent')} />}
+        onPress={() => go.to('Day', { date, member: member.id })}
+      />
+      {sessions.map((session) => (
+        <ScanRows key={session.id} session={session} />
+      ))}
+    </RowPanel>
+  );
+}
+
+function Days({ sessions, days, member }) {
+  const { t } = useWords();
+  const now = useNow();
+  const byDate = groupBy(sessions, (session) => session.date);
+  const dates = Object.keys(days).filter((date) => byDate[date] || isAbsent(days[date], now));
+  if (dates.length === 0)
     return <MessagePanel icon="time" {...t('history.empty', { returnObjects: true })} />;
-  return Object.entries(groupBy(sessions, (session) => session.date))
+  return dates
+    .sort()
     .reverse()
-    .map(([date, ofDate]) => (
-      <Section
+    .map((date) => (
+      <DayCard
         key={date}
-        title={format.date(date)}
-        aside={<Text type="label">{format.duration(days[date].worked)}</Text>}
-      >
-        <RowPanel>
-          {ofDate.map((session) => (
-            <ScanRows key={session.id} session={session} />
-          ))}
-        </RowPanel>
-      </Section>
+        date={date}
+        day={days[date]}
+        sessions={byDate[date] ?? []}
+        member={member}
+      />
     ));
 }
 
 export function History() {
-  const { live, pager } = useMonthSheet();
+  const { live, pager, subject } = useMonthSheet();
+  const fixes = useTimeFixes(subject.id);
   return (
-    <Screen live={live} controls={<MonthPager {...pager} />}>
+    <Screen
+      live={live}
+      subtitle={subject.otherName}
+      action={fixes.add()}
+      controls={<MonthPager {...pager} />}
+    >
       {(sheet) => <Days {...sheet} />}
     </Screen>
   );

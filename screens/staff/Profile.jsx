@@ -1,3 +1,5 @@
+import { LanguageChoice } from '../../components/account/LanguageChoice';
+import { PrivacySection } from '../../components/account/PrivacySection';
 import { Button, Row, RowPanel, Section, Text, TitledPanel } from '../../components/common';
 import { SegmentsField } from '../../components/fields';
 import { Screen } from '../../components/layout';
@@ -32,8 +34,10 @@ export function Profile() {
             value={appearance}
             onChange={(value) => choose({ appearance: value })}
           />
+          <LanguageChoice />
         </TitledPanel>
       </Section>
+      <PrivacySection />
       <Button icon="log-out" {...useSignOut()} />
       <Text type="small" color="muted" align="center">
         {t('profile.version', { version })}

@@ -50,7 +50,7 @@ function Obstacle({ scan: { isOnline, camera, askPermissions } }) {
   );
 }
 
-function Progress({ scan: { refusal, isSending, scanAgain, position } }) {
+function ScanState({ scan: { refusal, isSending, scanAgain, position } }) {
   const { t } = useWords();
   if (refusal) {
     return (
@@ -88,7 +88,7 @@ export function Scan() {
   }
   return (
     <Viewfinder onCode={scan.onCode} onError={scan.onCameraError}>
-      <Progress scan={scan} />
+      <ScanState scan={scan} />
     </Viewfinder>
   );
 }

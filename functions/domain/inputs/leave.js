@@ -34,7 +34,7 @@ export const leavePeriodInput = object({
   ...onlyFor('hour', {
     date: date(),
     start: clock(),
-    end: clock().test(rule('endBeforeStart', isAfterStart)),
+    end: clock().test(rule('sameDayEnd', isAfterStart)),
   }),
 });
 
@@ -44,11 +44,12 @@ export const leaveRequestInput = leavePeriodInput.shape({
   reason: optional(reason()),
   ticks: ticks.default([]),
   attachment_ids: attachmentIds(),
+  // Counts only in a manager's entry.
+  allow_overdraft: flag(),
 });
 
 export const enteredLeaveInput = leaveRequestInput.shape({
   member_id: id(),
-  allow_overdraft: flag(),
 });
 
 export const leaveDecisionInput = object({

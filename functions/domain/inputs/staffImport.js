@@ -2,7 +2,7 @@ import { object } from 'yup';
 import { LIST_FIELDS } from '../staffList/columns.js';
 import { language } from './accounts.js';
 import { weekdays } from './common.js';
-import { amount, choice, date, decimal, email, id, line, list, optional } from './fields.js';
+import { amount, choice, date, decimal, email, flag, id, line, list, optional } from './fields.js';
 import { base64 } from './files.js';
 import { LARGEST_AMOUNT, ROLES } from './members.js';
 
@@ -39,3 +39,7 @@ export const importInput = object({
 });
 
 export const invitationsInput = object({ member_ids: list(id(), INVITATIONS_PER_CALL).min(1) });
+
+/** What a manager is asked before an import. */
+export const importChoicesInput = (changesPay) =>
+  object({ add_branches: flag(), pay_from: changesPay ? date() : optional(date()) });

@@ -1,0 +1,37 @@
+import { CORNER, SIZE, SPACE } from '../../constants/theme';
+import { planLook } from '../../utils/statusLooks';
+import { Icon, Stack, Tappable, Text, useTint } from '../common';
+
+/** A shift or leave in its colour. A `narrow` one stacks its lines under its icon. */
+export function PlanBlock({ type, title, detail, narrow, ...press }) {
+  const { tone, icon } = planLook(type);
+  const block = {
+    flexDirection: narrow ? 'column' : 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: narrow ? 0 : SPACE.sm,
+    minHeight: SIZE.touch,
+    padding: narrow ? 2 : SPACE.sm,
+    borderRadius: narrow ? CORNER.chip : CORNER.tile,
+  };
+  return (
+    <Tappable style={[useTint(tone), block]} {...press}>
+      <Icon name={icon} color={tone} size={narrow ? 14 : 20} />
+      <Stack grow={!narrow} align={narrow ? 'center' : 'stretch'}>
+        <Text
+          type={narrow ? 'tiny' : 'label'}
+          color={tone}
+          align={narrow ? 'center' : 'left'}
+          maxFontSizeMultiplier={narrow ? 1.2 : undefined}
+        >
+          {title}
+        </Text>
+        {Boolean(detail) && (
+          <Text type={narrow ? 'tiny' : 'detail'} color={tone}>
+            {detail}
+          </Text>
+        )}
+      </Stack>
+    </Tappable>
+  );
+}

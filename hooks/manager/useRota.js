@@ -1,0 +1,30 @@
+import { weekOf } from '@tallydoor/functions/domain/calendar';
+import { netMinutes } from '@tallydoor/functions/domain/hours/worked';
+import { groupBy, mapValues, sumBy } from 'es-toolkit';
+import { useState } from 'react';
+import { mapLive } from '../../utils/live';
+import { useDate, useLive, useMembership, useNamed } from '../common';
+
+export function useRota() {
+  const { me, branches, sources } = useMembership();
+  const pager = useDate();
+  const [chosenBranch, setBranch] = useState(me.branch_id ?? '');
+  const branchId = branches.length > 1 ? chosenBranch : '';
+  const dates = weekOf(pager.date);
+  const shifts = useLive(sources.shifts(dates[0], dates.at(-1), branchId)).data ?? [];
+
+  const visitors = new Set(shifts.map((shift) => shift.member_id));
+  const belongs = (member) => member.active && (!branchId || member.branch_id === branchId);
+  return {
+    pager,
+    dates,
+    branch: { value: branchId, onChange: setBranch },
+    people: mapLive(useNamed('members'), (members) =>
+      members.filter((member) => belongs(member) || visitors.has(member.id)),
+    ),
+    planned: mapValues(
+      groupBy(shifts, ({ date }) => date),
+      (ofDate) => sumBy(ofDate, netMinutes),
+    ),
+  };
+}

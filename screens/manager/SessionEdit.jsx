@@ -1,0 +1,3 @@
+import { SessionScreen } from '../../components/corrections/SessionScreen';
+
+export const SessionEdit = () => <SessionScreen />;
