@@ -5,10 +5,9 @@ import {
   onSnapshot,
   orderBy,
   query,
-  setDoc,
+  runTransaction,
   where,
 } from 'firebase/firestore';
-import { isOnline } from './connection.service';
 import { reportError } from './crashReports.service';
 
 const recordOf = (snapshot) => (snapshot.exists() ? { ...snapshot.data(), id: snapshot.id } : null);
@@ -56,10 +55,12 @@ export const createDatabaseService = (db) => ({
     );
   },
 
-  /** For the few harmless fields that the rules let a member write on their own documents. */
-  async write(source, fields) {
-    // The SDK would queue it.
-    if (isOnline())
-      await setDoc(doc(db, source.document), fields, { merge: true }).catch(reportError);
-  },
+  /**
+   * For the few harmless fields that the rules let a member write on their own documents. Unlike a
+   * plain write, a transaction is never queued, and never shows listeners a half-known document.
+   */
+  write: (source, fields) =>
+    runTransaction(db, async (txn) =>
+      txn.set(doc(db, source.document), fields, { merge: true }),
+    ).catch((error) => error.code === 'unavailable' || reportError(error)),
 });

@@ -27,7 +27,10 @@ export function createFormats({ t, language, timezone, currency }) {
     duration(total) {
       const [hours, minutes] = [numbers.format(Math.floor(total / 60)), total % 60];
       if (minutes === 0) return t('common.duration.hours', { hours });
-      return t(hours > 0 ? 'common.duration.both' : 'common.duration.minutes', { hours, minutes });
+      return t(total >= 60 ? 'common.duration.both' : 'common.duration.minutes', {
+        hours,
+        minutes,
+      });
     },
   };
 }

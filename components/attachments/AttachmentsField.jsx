@@ -1,5 +1,5 @@
-import { SPACE } from '../../constants/theme';
-import { useWords } from '../../hooks/common';
+import { CORNER, SPACE } from '../../constants/theme';
+import { useLook, useWords } from '../../hooks/common';
 import { Button, Callout, IconButton, Inline, Meter, Stack, Text } from '../common';
 import { Field } from '../fields';
 import { FileRow } from './FileRow';
@@ -28,6 +28,7 @@ function Upload({ file, onRetry }) {
 
 export function AttachmentsField({ attachments: { files, add, retry, remove }, form, isNeeded }) {
   const { t } = useWords();
+  const { tones } = useLook();
   const attach = (source) => {
     form.clearRefusal();
     add(source);
@@ -51,11 +52,21 @@ export function AttachmentsField({ attachments: { files, add, retry, remove }, f
           />
         </Inline>
       ))}
-      <Inline wrap>
+      <Inline
+        wrap
+        gap={null}
+        style={{
+          borderWidth: 1,
+          borderStyle: 'dashed',
+          borderRadius: CORNER.field,
+          borderColor: tones.accent.border,
+        }}
+      >
         {Object.entries(SOURCES).map(([source, icon]) => (
           <Button
             key={source}
             grow
+            kind="plain"
             icon={icon}
             label={t(`files.sources.${source}`)}
             onPress={() => attach(source)}

@@ -21,7 +21,7 @@ export function DayBlocks({ timesheet, date, size, onOpen }) {
         narrow={narrow}
         title={size === 'tiny' ? t('screens.Leave') : entry.type_name}
         detail={!narrow && (isHourly(entry) ? format.span(entry) : t('common.statuses.leave'))}
-        label={dotted(entry.type_name, format.date(date))}
+        context={format.date(date)}
         onPress={() => onOpen({ date, leave: entry })}
       />
     )),
@@ -35,7 +35,7 @@ export function DayBlocks({ timesheet, date, size, onOpen }) {
           size !== 'tiny' &&
           dotted(shiftName(shift, words), !narrow && format.branch(shift.branch_id))
         }
-        label={dotted(t(`shifts.types.${shift.type}`), format.date(date), format.span(shift))}
+        context={dotted(t(`shifts.types.${shift.type}`), format.date(date))}
         onPress={() => onOpen({ date, shift })}
       />
     )),

@@ -32,7 +32,7 @@ export function Row({ icon, tone, person, title, detail, pills, value, trailing,
         </Text>
       )}
       {trailing}
-      {press.onPress && !press.role && <Icon name="chevron-forward" size={16} color="muted" />}
+      {press.onPress && !trailing && <Icon name="chevron-forward" size={16} color="muted" />}
     </Inline>
   );
   return press.onPress ? <Tappable {...press}>{content}</Tappable> : content;

@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { difference, union, xor } from 'es-toolkit';
 import { useState } from 'react';
@@ -12,7 +13,7 @@ import { PickerBox } from './PickerSheet';
 
 function PeopleSheet({ label, people, value, onChange, onClose }) {
   const { t, format } = useWords();
-  const filter = usePeopleFilter(people);
+  const filter = usePeopleFilter(people, useRoute().params?.branch);
   const shown = filter.people.data ?? [];
   const shownIds = shown.map(({ id }) => id);
   const chosen = new Set(value);

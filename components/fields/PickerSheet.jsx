@@ -5,7 +5,8 @@ import { Button, Sheet, Stack, Tappable } from '../common';
 import { ChosenValue, useFieldBox } from './Field';
 
 export function PickerBox({ label, text, icon, error, style, onPress }) {
-  const spoken = [label, text].filter(Boolean).join(', ');
+  const { t } = useWords();
+  const spoken = `${label}, ${text || t('common.choose')}`;
   return (
     <Tappable label={spoken} onPress={onPress} style={[useFieldBox({ error }), style]}>
       <ChosenValue text={text} icon={icon} />

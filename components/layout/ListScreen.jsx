@@ -51,7 +51,13 @@ export function ListScreen({ controls, renderRow, empty, isFiltered, ...frame })
           <Stack
             gap="md"
             pad="lg"
-            style={[column, { paddingTop: SPACE.xs, paddingBottom: SPACE.md }]}
+            style={[
+              column,
+              {
+                paddingTop: SPACE.xs,
+                paddingBottom: controls || frame.live.status !== 'live' ? SPACE.md : 0,
+              },
+            ]}
           >
             {controls}
             <Loaded live={frame.live}>

@@ -69,12 +69,11 @@ export function Table({ rows, heading, renderRow }) {
     return <MessagePanel icon="search" {...t('common.noMatch', { returnObjects: true })} />;
   return (
     <Panel
-      grow
       role="table"
       aria-label={t(`screens.${name}`)}
       pad={null}
       gap={null}
-      style={{ overflow: 'hidden', minHeight: 240 }}
+      style={{ overflow: 'hidden', height: 360, flexGrow: 1 }}
     >
       {heading}
       <FlashList

@@ -1,9 +1,10 @@
 import { CORNER, SIZE, SPACE } from '../../constants/theme';
+import { dotted } from '../../utils/formats';
 import { planLook } from '../../utils/statusLooks';
 import { Icon, Stack, Tappable, Text, useTint } from '../common';
 
-/** A shift or leave in its colour. A `narrow` one stacks its lines under its icon. */
-export function PlanBlock({ type, title, detail, narrow, ...press }) {
+/** A shift or leave in its colour. A `narrow` one stacks its lines. `context` is only spoken. */
+export function PlanBlock({ type, title, detail, narrow, context, onPress }) {
   const { tone, icon } = planLook(type);
   const block = {
     flexDirection: narrow ? 'column' : 'row',
@@ -15,7 +16,11 @@ export function PlanBlock({ type, title, detail, narrow, ...press }) {
     borderRadius: narrow ? CORNER.chip : CORNER.tile,
   };
   return (
-    <Tappable style={[useTint(tone), block]} {...press}>
+    <Tappable
+      label={dotted(title, detail, context)}
+      onPress={onPress}
+      style={[useTint(tone), block]}
+    >
       <Icon name={icon} color={tone} size={narrow ? 14 : 20} />
       <Stack grow={!narrow} align={narrow ? 'center' : 'stretch'}>
         <Text

@@ -45,7 +45,13 @@ export function actor(adapters, token, details = {}) {
 export async function signIn(adapters, email, details) {
   const { uid, emailVerified, customClaims } = await adapters.auth.getUserByEmail(email);
   const signedInAt = Math.floor(Date.now() / 1000);
-  const token = { uid, email, email_verified: emailVerified, auth_time: signedInAt };
+  const token = {
+    uid,
+    email,
+    email_verified: emailVerified,
+    auth_time: signedInAt,
+    iat: signedInAt,
+  };
   const id = customClaims?.member_id;
   return actor(adapters, { ...token, ...customClaims }, { ...details, id, email });
 }
@@ -69,9 +75,11 @@ async function hire(adapters, manager, fields) {
   return signIn(adapters, email, { name, form });
 }
 
-export async function pairKiosk(adapters, code) {
-  const { token } = await actor(adapters).must('pairKiosk', { code });
-  const { uid, claims } = JSON.parse(Buffer.from(token.split('.')[1], 'base64url'));
+export const pairKiosk = async (adapters, code) =>
+  kioskWith(adapters, (await actor(adapters).must('pairKiosk', { code })).token);
+
+export function kioskWith(adapters, customToken) {
+  const { uid, claims } = JSON.parse(Buffer.from(customToken.split('.')[1], 'base64url'));
   return actor(adapters, { uid, ...claims }, { id: claims.kiosk_id });
 }
 

@@ -1,2 +1,2 @@
 /** The first is the default. */
-export const LANGUAGES = ['en'];
+export const LANGUAGES = ['en', 'tr'];

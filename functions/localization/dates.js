@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
+import { tr } from 'date-fns/locale/tr';
 import { parseISO } from 'date-fns/parseISO';
 
 const SHARED_PATTERNS = {
@@ -12,6 +13,7 @@ const SHARED_PATTERNS = {
 
 export const LOCALES = {
   en: { dateFns: enGB, patterns: { ...SHARED_PATTERNS, day: 'EEE d MMM', long: 'EEEE d MMMM' } },
+  tr: { dateFns: tr, patterns: { ...SHARED_PATTERNS, day: 'd MMM EEE', long: 'd MMMM EEEE' } },
 };
 
 /** Spells out a date or a month. */

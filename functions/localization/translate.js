@@ -2,10 +2,11 @@ import { createInstance } from 'i18next';
 import { LANGUAGES } from '../domain/languages.js';
 import { formatDate } from './dates.js';
 import * as en from './en/index.js';
+import * as tr from './tr/index.js';
 
 const i18n = createInstance();
 i18n.init({
-  resources: { en: { ...en } },
+  resources: { en: { ...en }, tr: { ...tr } },
   lng: LANGUAGES[0],
   fallbackLng: LANGUAGES[0],
   // Mail and notices are plain text.

@@ -1,4 +1,5 @@
 import { mondayOf, plusDays, weekOf } from '@tallydoor/functions/domain/calendar';
+import { id, list } from '@tallydoor/functions/domain/inputs/fields';
 import { assignInput, clearInput, copyWeekInput } from '@tallydoor/functions/domain/inputs/shifts';
 import { USUAL_WEEK } from '@tallydoor/functions/domain/members';
 import { sumBy } from 'es-toolkit';
@@ -23,7 +24,7 @@ function useBulkChange(callable, schema, values, texts) {
 
   const form = useForm({
     // The server's limit on people is for one call, and this makes several.
-    schema: schema.shape({ member_ids: schema.fields.member_ids.max(Infinity) }),
+    schema: schema.shape({ member_ids: list(id(), Infinity).min(1) }),
     initialValues: { request_id: useNewId(), ...values },
     asksBeforeLeaving: false,
     onSubmit: async (input) => setPreview({ input, results: await send(input, true) }),

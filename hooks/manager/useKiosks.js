@@ -22,7 +22,7 @@ function statusOf(kiosk, now) {
 
 export function useKiosks() {
   const now = useNow();
-  return mapLive(useLive(useMembership().sources.kiosks()), (kiosks) =>
+  return mapLive(useLive(useMembership().sources.all('kiosks')), (kiosks) =>
     sortBy(
       byName(kiosks, ({ label }) => label),
       ['revoked'],

@@ -7,9 +7,9 @@ export const useActiveMembers = () =>
   mapLive(useNamed('members'), (members) => members.filter((member) => member.active));
 
 /** The search box and branch choice above a list of people, and the people that they leave. */
-export function usePeopleFilter(people) {
+export function usePeopleFilter(people, firstBranchId = '') {
   const [query, setQuery] = useState('');
-  const [branchId, setBranchId] = useState('');
+  const [branchId, setBranchId] = useState(firstBranchId);
   const data = useMemo(() => {
     const inBranch = people.data?.filter((person) => !branchId || person.branch_id === branchId);
     return inBranch && search(inBranch, query, ({ name, email = '' }) => `${name} ${email}`);

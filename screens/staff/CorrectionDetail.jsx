@@ -12,8 +12,7 @@ import { statusPill } from '../../utils/statusLooks';
 function KioskEvidence({ request: { outages, wanted, before } }) {
   const { t, format } = useWords();
   if (!wanted || isEqual(wanted, before)) return null;
-  if (outages.length === 0)
-    return <Callout icon="tablet-portrait" message={t('corrections.noOutage')} />;
+  if (outages.length === 0) return <Callout message={t('corrections.noOutage')} />;
   return outages.map(({ label, start, end }) => (
     <Callout
       key={label + start}

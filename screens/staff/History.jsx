@@ -1,4 +1,5 @@
 import { isAbsent } from '@tallydoor/functions/domain/hours/days';
+import { isOpen } from '@tallydoor/functions/domain/spans';
 import { groupBy } from 'es-toolkit';
 import { MessagePanel, MonthPager, Pill, Row, RowPanel } from '../../components/common';
 import { ScanRows } from '../../components/history/ScanRows';
@@ -15,7 +16,7 @@ function DayCard({ date, day, sessions, member }) {
     <RowPanel>
       <Row
         title={format.date(date, 'long')}
-        value={sessions.length > 0 ? format.duration(day.worked) : undefined}
+        value={sessions.every(isOpen) ? undefined : format.duration(day.worked)}
         trailing={sessions.length === 0 && <Pill {...statusPill(t, 'absent')} />}
         onPress={() => go.to('Day', { date, member: member.id })}
       />

@@ -21,7 +21,7 @@ test('from an empty database to a check-in, a check-out and History', async ({ o
     await manager.tap('Time zone, America/Los Angeles');
     await manager.fill({ Search: 'ankara' });
     await manager.pick('Europe/Istanbul');
-    await manager.tap('Currency');
+    await manager.tap(/^Currency/);
     await manager.fill({ Search: 'lira' });
     await manager.pick('TRY');
     await manager.tap('Create company');

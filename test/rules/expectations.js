@@ -2,10 +2,13 @@
 
 const MEMBERS = ['owner', 'colleague', 'demoted', 'manager'];
 const OWNER_AND_MANAGER = ['owner', 'manager'];
+const OWNER = ['owner'];
 const MANAGER = ['manager'];
 
 const readBy = (callers) => ({ get: callers, list: callers, listOwn: callers });
-const ownedById = { ...readBy(MANAGER), get: OWNER_AND_MANAGER, id: ({ owner }) => owner.id };
+const ownId = { id: ({ owner }) => owner.id };
+const ownedById = { ...readBy(MANAGER), ...ownId, get: OWNER_AND_MANAGER };
+const ownedByMonth = { ...ownedById, id: ({ owner }) => `${owner.id}_2026-06` };
 const ownedByField = { ...readBy(OWNER_AND_MANAGER), list: MANAGER };
 const serverOnly = {};
 
@@ -19,11 +22,34 @@ export const TOP_LEVEL_RULES = {
 };
 
 export const COMPANY_RULES = {
+  announcements: { ...readBy(MANAGER), get: MEMBERS, fields: { audience: '*' } },
+  attachments: serverOnly,
+  audit: ownedByField,
   branches: readBy(MEMBERS),
+  corrections: ownedByField,
+  holidays: readBy(MEMBERS),
+  kioskOutages: serverOnly,
   kiosks: { ...readBy(MANAGER), id: ({ company }) => company.kiosk.id },
-  members: { ...ownedById, update: ['owner'], change: { language: 'tr', push_token: 'abc' } },
+  leaveLedgers: ownedById,
+  leaveRequests: { ...ownedByField, change: { status: 'approved' } },
+  leaveTypes: readBy(MEMBERS),
+  members: { ...ownedById, update: OWNER, change: { language: 'tr', push_token: 'abc' } },
+  notices: { get: OWNER, listOwn: OWNER, update: OWNER, change: { read: true } },
+  payAdjustments: ownedByField,
+  payrollRows: ownedByMonth,
+  payrollRuns: readBy(MANAGER),
   presence: ownedById,
+  readMarkers: {
+    ...ownId,
+    get: OWNER,
+    update: OWNER,
+    only: { announcements: [] },
+    change: { announcements: ['a'] },
+  },
   sessions: ownedByField,
   shifts: ownedByField,
-  timesheets: { ...ownedById, id: ({ owner }) => `${owner.id}_2026-06` },
+  templates: readBy(MANAGER),
+  ticketMessages: ownedByField,
+  tickets: ownedByField,
+  timesheets: ownedByMonth,
 };

@@ -4,12 +4,12 @@ import QRCode from 'react-native-qrcode-svg';
 import { sample } from './support/fakeBackend';
 import { openApp, settle } from './support/openApp';
 
-const CODES = sample.kioskCodes.codes.map((code) => code.text);
+const CODES = sample.replies.getKioskCodes.codes.map((code) => code.text);
 
 const openKiosk = () =>
   openApp('QrDisplay', {
     account: { uid: 'kiosk', isKiosk: true },
-    replies: { getKioskCodes: sample.kioskCodes },
+    replies: { getKioskCodes: sample.replies.getKioskCodes },
   });
 const shownCode = () => screen.UNSAFE_queryByType(QRCode)?.props.value;
 
@@ -30,7 +30,7 @@ test('with no answer from the server it uses up its codes, pauses, and resumes',
   expect(screen.getByText('Offline – codes paused')).toBeOnTheScreen();
 
   // The server turns out to be two minutes behind this kiosk's clock.
-  backend.call.mockResolvedValue({ ...sample.kioskCodes, server_time: sample.now });
+  backend.call.mockResolvedValue({ ...sample.replies.getKioskCodes, server_time: sample.now });
   await settle(8000);
   expect(shownCode()).toBe(CODES[0]);
 });

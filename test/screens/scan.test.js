@@ -6,7 +6,7 @@ import { Linking, Platform } from 'react-native';
 import { sample, sampleRecords } from './support/fakeBackend';
 import { openApp, setConnected, settle, tap } from './support/openApp';
 
-const [{ text: CODE }] = sample.kioskCodes.codes;
+const [{ text: CODE }] = sample.replies.getKioskCodes.codes;
 const [{ last_scan: CHECK_IN }] = sampleRecords('presence', ['auto_close_at', '>', 0]);
 
 const openScan = (recordScan = CHECK_IN.answer) =>

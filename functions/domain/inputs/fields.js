@@ -110,7 +110,12 @@ export const amount = (min, max) =>
     .max(max)
     .test(rule('amount', (value) => Number(value.toFixed(2)) === value));
 
-export const list = (item, max) => array(item).required().max(max);
+/** An overlong list is cut to just too long, so that refusing it is quick. */
+export const list = (item, max) =>
+  array(item)
+    .transform((items) => (Array.isArray(items) ? items.slice(0, max + 1) : items))
+    .required()
+    .max(max);
 
 /** Left out or left blank, it is null. */
 export const optional = (schema) =>

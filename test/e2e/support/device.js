@@ -35,14 +35,23 @@ export async function openDevice(browser, faults, options) {
     geolocation: { latitude: 41, longitude: 29 },
     ...options,
   });
-  context.on('request', (request) => {
-    if (!['localhost', ''].includes(new URL(request.url()).hostname)) {
-      faults.push(`Outside request: ${request.url()}`);
-    }
-  });
+  // No outside name resolves in this browser. A request that the page's own policy stops was never made.
+  for (const event of ['requestfinished', 'requestfailed']) {
+    context.on(event, (request) => {
+      const isOutside = /^(https?|wss?):\/\/(?!localhost:)/.test(request.url());
+      if (isOutside && request.failure()?.errorText !== 'csp')
+        faults.push(`Outside request: ${request.url()}`);
+    });
+  }
   const page = await context.newPage();
   await page.addInitScript(installCamera);
   page.on('pageerror', (error) => faults.push(error.stack || error.message));
+
+  // React logs what the app's error boundary catches.
+  page.on('console', (message) => {
+    if (message.type() === 'error' && /^\w*Error\b/.test(message.text()))
+      faults.push(message.text());
+  });
 
   const visible = (locator) => locator.filter({ visible: true });
   const device = {

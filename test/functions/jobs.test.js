@@ -1,0 +1,95 @@
+import { timesheetId } from '@tallydoor/functions/domain/timesheetFormat.js';
+import {
+  adapters,
+  emptyDatabase,
+  local,
+  newCompany,
+  recordsOf,
+  runJob,
+} from '../support/server.js';
+import { addShift, dayLeave, grantLeave, newId, noticesOf, scanAt } from '../support/steps.js';
+
+let company, person;
+
+const kinds = async (who = person) =>
+  (await noticesOf(company, who)).filter((kind) => !/^(shift|leave)/.test(kind));
+const runTwiceAtOnce = (name, time) => Promise.all([1, 2].map(() => runJob(name, local(time))));
+
+beforeEach(async () => {
+  await emptyDatabase();
+  company = await newCompany();
+  person = await company.hire();
+});
+
+describe('a reminder', () => {
+  test('goes out once, an hour before, in the member’s language', async () => {
+    const token = newId();
+    await addShift(company, person, '2026-06-10 09:00-17:00');
+    await company.docs.members.doc(person.id).update({ push_token: token, language: 'tr' });
+    await runJob('sendReminders', local('2026-06-10 07:59'));
+    expect(await kinds()).toEqual([]);
+
+    await runTwiceAtOnce('sendReminders', '2026-06-10 08:00');
+    expect(await kinds()).toEqual(['reminder']);
+    expect(adapters.push.sentTo(token)).toMatchObject([
+      { memberId: person.id, body: '10 Haz Çar, 09:00–17:00' },
+    ]);
+  });
+
+  test('follows a changed shift', async () => {
+    const replaces = await addShift(company, person, '2026-06-10 09:00-17:00');
+    await addShift(company, person, '2026-06-10 12:00-20:00', { replaces });
+    await runJob('sendReminders', local('2026-06-10 08:00'));
+    expect(await kinds()).toEqual([]);
+    await runJob('sendReminders', local('2026-06-10 11:00'));
+    expect(await kinds()).toEqual(['reminder']);
+  });
+
+  test('is dropped when the job is a day late, or the member is on leave', async () => {
+    await addShift(company, person, '2026-06-10 09:00-17:00');
+    await addShift(company, person, '2026-06-11 09:00-17:00');
+    await grantLeave(company, person, dayLeave('2026-06-11'));
+    await runJob('sendReminders', local('2026-06-11 08:00'));
+    expect(await kinds()).toEqual([]);
+  });
+});
+
+test.each(['2026-06-11 01:00', '2026-06-12 01:00'])(
+  'auto-close at %s closes at the shift’s end, once',
+  async (time) => {
+    await addShift(company, person, '2026-06-10 09:00-17:00');
+    await scanAt(company, person, '2026-06-10 09:00');
+    await runJob('closeForgottenSessions', local('2026-06-11 00:59'));
+    expect(await kinds()).toEqual([]);
+
+    await runTwiceAtOnce('closeForgottenSessions', time);
+    expect(await recordsOf(company.docs.sessions, person)).toMatchObject([
+      { check_out: local('2026-06-10 17:00'), auto_closed: true, flagged: true },
+    ]);
+    expect(await kinds()).toEqual(['autoClosed']);
+  },
+);
+
+test('an absence is reported once, after the date’s last shift', async () => {
+  const present = await company.hire();
+  for (const who of [person, present]) {
+    await addShift(company, who, '2026-06-10 09:00-12:00');
+    await addShift(company, who, '2026-06-10 18:00-21:00');
+  }
+  await scanAt(company, present, '2026-06-10 18:00');
+  await runJob('reportAbsences', local('2026-06-10 20:59'));
+  expect(await kinds()).toEqual([]);
+
+  await runTwiceAtOnce('reportAbsences', '2026-06-11 21:00');
+  expect([await kinds(), await kinds(present)]).toEqual([['absent'], []]);
+});
+
+test('one member’s bad record does not stop the others', async () => {
+  const broken = await company.hire();
+  await scanAt(company, broken, '2026-06-10 08:00');
+  await scanAt(company, person, '2026-06-10 09:00');
+  await company.docs.timesheets.doc(timesheetId(broken.id, '2026-06')).update({ sessions: '{' });
+
+  await runJob('closeForgottenSessions', local('2026-06-12 09:00'));
+  expect([await kinds(), await kinds(broken)]).toEqual([['autoClosed'], []]);
+});
