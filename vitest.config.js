@@ -1,7 +1,7 @@
 export default {
   test: {
     globals: true,
-    include: ['test/{bundles,domain,functions,rules}/**/*.test.js'],
+    include: ['test/{bundles,domain,functions,indexes,rules}/**/*.test.js'],
     // The files share one database, and jobs reach across its companies.
     fileParallelism: false,
     silent: 'passed-only',

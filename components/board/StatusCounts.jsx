@@ -18,7 +18,6 @@ function StatusCount({ status, count, isChosen, onPress }) {
     <Tappable
       role="checkbox"
       aria-checked={isChosen}
-      label={`${label}: ${count}`}
       onPress={onPress}
       style={[
         useTint(tone),

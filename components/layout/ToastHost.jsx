@@ -1,12 +1,17 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { SPACE } from '../../constants/theme';
+import { dotted } from '../../utils/formats';
 import { Callout, Tappable } from '../common';
 
 const KINDS = {
   tinted: ({ isVisible, text1, text2, onPress, props }) =>
     isVisible && (
-      <Tappable onPress={onPress} style={{ width: '92%', maxWidth: 480 }}>
+      <Tappable
+        label={dotted(text1, text2)}
+        onPress={onPress}
+        style={{ width: '92%', maxWidth: 480 }}
+      >
         <Callout tone={props.tone} title={text1} message={text2} />
       </Tappable>
     ),

@@ -82,7 +82,7 @@ export async function seedMessages({ company, now }, [sam]) {
   });
 
   const own = company.docs.sessions.where('member_id', '==', sam.id);
-  const [forgotten] = await findAll(own.where('auto_closed', '==', true));
+  const forgotten = (await findAll(own)).find((session) => session.auto_closed);
   const { timezone } = (await company.docs.company.get()).data();
   await send(sam, 'requestCorrection', {
     ...typedTimesOf({ ...forgotten, check_out: forgotten.check_out + 40 * MINUTE }, timezone),

@@ -10,12 +10,12 @@ async function writeJson(path, value) {
 }
 
 /** The CLI takes ports only from a file, so each stack gets its own copy of the dev config. */
-async function configFor({ folder, host, ports }) {
+async function configFor({ folder, host, ports }, functionsSource) {
   const { firestore, functions, emulators } = JSON.parse(await readFile('firebase.dev.json'));
   const internal = ['hub', 'logging', 'eventarc', 'tasks'];
   return {
     firestore: { rules: resolve(firestore.rules) },
-    functions: { ...functions, source: relative(folder, functions.source) },
+    functions: { ...functions, source: relative(folder, functionsSource ?? functions.source) },
     emulators: {
       ...emulators,
       ...Object.fromEntries(internal.map((name) => [name, { host: LOOPBACK, port: ports[name] }])),
@@ -41,7 +41,7 @@ export async function askEmulator(port, path, { method = 'GET', body } = {}) {
 }
 
 /** Starts Auth, Firestore and the dev functions. With `keepData`, their data outlives them. */
-export async function startEmulators(run, layout, { keepData = false } = {}) {
+export async function startEmulators(run, layout, { keepData, functionsSource } = {}) {
   Object.assign(process.env, layout.env);
   // These keep the CLI from calling out, and from using the developer's own Firebase login.
   const env = {
@@ -56,7 +56,7 @@ export async function startEmulators(run, layout, { keepData = false } = {}) {
   const preferences = { usage: false, motd: { fetched: Date.now() } };
   await writeJson(layout.file('configstore', 'firebase-tools.json'), preferences);
   await checkPrerequisites(layout, env);
-  await writeJson(layout.file('firebase.json'), await configFor(layout));
+  await writeJson(layout.file('firebase.json'), await configFor(layout, functionsSource));
   await mkdir(layout.file('data'), { recursive: true });
 
   await startProgram(run, {

@@ -1,6 +1,6 @@
 import { readOpenBranch } from '../company/branches.js';
 import { managers } from '../core/access.js';
-import { countOf, findAll, readAll } from '../core/documents.js';
+import { findAll, readAll } from '../core/documents.js';
 import { deleting } from '../core/plainRecords.js';
 import { transact } from '../core/transaction.js';
 import { idInput } from '../domain/inputs/common.js';
@@ -43,11 +43,13 @@ export const countReaders = {
   async handle({ db, docs, input }) {
     const [announcement] = await readAll(db, docs.announcements.doc(input.id));
     if (!announcement) refuse('not-found');
-    const [read, audience] = await Promise.all([
-      countOf(docs.readMarkers.where('announcements', 'array-contains', input.id)),
-      countOf(audienceOf(docs, announcement)),
+    const [markers, members] = await Promise.all([
+      findAll(docs.readMarkers.where('announcements', 'array-contains', input.id).select()),
+      findAll(audienceOf(docs, announcement).select()),
     ]);
-    // Some of its readers may have left since.
-    return { read, audience: Math.max(read, audience) };
+    // Its author, managers elsewhere and those who have left since may have read it too.
+    const audience = new Set(members.map(({ id }) => id));
+    audience.delete(announcement.author_id);
+    return { read: markers.filter(({ id }) => audience.has(id)).length, audience: audience.size };
   },
 };

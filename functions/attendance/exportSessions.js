@@ -4,7 +4,7 @@ import { countOf, findAll, readAll } from '../core/documents.js';
 import { monthsFrom } from '../domain/calendar.js';
 import { csvLines, sessionCells } from '../domain/csv.js';
 import { exportInput } from '../domain/inputs/payroll.js';
-import { recordsOf } from '../domain/timesheet.js';
+import { mergeRecords } from '../domain/timesheet.js';
 import { timesheetId, unpackTimesheet } from '../domain/timesheetFormat.js';
 import { closeForgottenSessions } from './attendanceJobs.js';
 
@@ -15,7 +15,7 @@ const CHARACTERS_PER_PAGE = 4_000_000;
 function linesOf(member, timesheets, { company, input: { from, to, branch_id } }) {
   const isWanted = (session) =>
     from <= session.date && session.date <= to && (!branch_id || session.branch_id === branch_id);
-  const sessions = recordsOf(timesheets.map(unpackTimesheet)).sessions.filter(isWanted);
+  const sessions = mergeRecords(timesheets.map(unpackTimesheet)).sessions.filter(isWanted);
   return csvLines(sessions.map((session) => sessionCells(member.name, session, company.timezone)));
 }
 

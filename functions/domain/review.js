@@ -1,4 +1,5 @@
-import { groupBy, sumBy } from 'es-toolkit';
+import { groupBy, sumBy, uniqBy } from 'es-toolkit';
+import { monthOf } from './calendar.js';
 import { isOpen } from './spans.js';
 
 const FLAGS = ['auto_closed', 'doubtful_check_out', 'in_outside_m', 'out_outside_m'];
@@ -37,3 +38,9 @@ export function reviewMarker(sessions) {
     };
   };
 }
+
+/** Each marked session once. A lowered threshold can mark those of a locked month, which are done. */
+export const reviewQueue = (marked, company) =>
+  uniqBy(marked, ({ id }) => id).filter(
+    ({ date }) => !company.locked_months.includes(monthOf(date)),
+  );

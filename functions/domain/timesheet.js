@@ -19,7 +19,7 @@ const inTimeOrder = ({ shifts, sessions, leave }) => ({
 });
 
 /** The records of several months, each once. */
-export function recordsOf(timesheets) {
+export function mergeRecords(timesheets) {
   const gather = (kind) =>
     uniqBy(
       timesheets.flatMap((timesheet) => timesheet[kind]),
@@ -57,7 +57,7 @@ export function calculate(unordered, timezone) {
 
 /** The figures as they stand at `now`, whether or not the auto-close job has come by. */
 export const standingAt = (now, timesheets, timezone) =>
-  calculate(closeForgotten(recordsOf(timesheets), now), timezone);
+  calculate(closeForgotten(mergeRecords(timesheets), now), timezone);
 
 /** Only what is dated in the month, without its neighbours' records. */
 export function withinMonth({ shifts, sessions, days }, month) {

@@ -29,15 +29,16 @@ export async function obstaclesToLock(context, month) {
     query.where(field, '>=', first).where(field, '<=', last);
   const pending = (collection) => collection.where('status', '==', 'pending');
 
+  // In this order, the index is searched among the few with overtime, not the whole month.
+  const longOvertime = docs.sessions
+    .where('unreviewed_overtime', '>', company.review_overtime_minutes)
+    .orderBy('unreviewed_overtime');
+
   const [until, open, flagged, overtime, corrections, leave] = await Promise.all([
     settledAt(context, last),
     findAll(inMonth(docs.presence, 'open.date').select('open').limit(MOST_LISTED)),
     findAll(inMonth(docs.sessions.where('flagged', '==', true)).select()),
-    findAll(
-      inMonth(
-        docs.sessions.where('unreviewed_overtime', '>', company.review_overtime_minutes),
-      ).select(),
-    ),
+    findAll(inMonth(longOvertime).select()),
     countOf(inMonth(pending(docs.corrections))),
     findAll(
       pending(docs.leaveRequests)

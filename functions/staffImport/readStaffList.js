@@ -23,7 +23,7 @@ function tidy(cell) {
   if (cell instanceof Date) return cell.toJSON()?.replace('T00:00:00.000Z', '') ?? '';
   return String(cell ?? '')
     .slice(0, LONGEST_CELL)
-    .normalize()
+    .normalize('NFKC')
     .replace(/[\u200B\u200E\u200F\uFEFF]/g, '')
     .replace(/\s+/g, ' ')
     .trim();

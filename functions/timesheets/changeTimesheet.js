@@ -9,7 +9,7 @@ import { dateAt, DAY } from '../domain/time.js';
 import {
   calculate,
   EMPTY_TIMESHEET,
-  recordsOf,
+  mergeRecords,
   splitByMonth,
   withinMonth,
 } from '../domain/timesheet.js';
@@ -98,7 +98,7 @@ export async function changeTimesheet(txn, { docs, now }, { memberId, around }, 
       const before = unpackTimesheet(stored);
       return { ref: refs[index], memberId, month: months[index], stored, before };
     });
-    const before = recordsOf(loaded.map((timesheet) => timesheet.before));
+    const before = mergeRecords(loaded.map((timesheet) => timesheet.before));
     const changed = closeForgotten(change(closeForgotten(before, now)), now);
     const after = calculate(changed, company.timezone);
     const byMonth = splitByMonth(after);

@@ -1,5 +1,6 @@
 import { MOST_ACCEPTED } from '@tallydoor/functions/domain/inputs/corrections';
-import { intersection, sortBy, uniqBy } from 'es-toolkit';
+import { reviewQueue } from '@tallydoor/functions/domain/review';
+import { intersection, sortBy } from 'es-toolkit';
 import { useState } from 'react';
 import { combineLive, mapLive } from '../../utils/live';
 import { useAction, useBatches, useLive, useMembership, useWords } from '../common';
@@ -16,10 +17,10 @@ export function useReview() {
   });
   const items = mapLive(parts, ({ requests, flagged, overtime }) => [
     ...sortBy(requests, ['created_at']).map((request) => ({ id: request.id, request })),
-    ...sortBy(
-      uniqBy([...flagged, ...overtime], ({ id }) => id),
-      ['check_in'],
-    ).map((session) => ({ id: session.id, session })),
+    ...sortBy(reviewQueue([...flagged, ...overtime], company), ['check_in']).map((session) => ({
+      id: session.id,
+      session,
+    })),
   ]);
 
   const sessionIds = items.data?.filter((item) => item.session).map(({ id }) => id) ?? [];

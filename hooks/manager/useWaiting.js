@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { reviewQueue } from '@tallydoor/functions/domain/review';
 import { useLive, useMembership } from '../common';
 
 // A badge stops counting at "9+".
@@ -8,14 +8,13 @@ const useSome = (source) => useLive(source && { ...source, limit: 10 }).data ?? 
 export function useWaiting() {
   const { company, isManager, sources: all } = useMembership();
   const sources = isManager ? all : null;
-  const toReview = [
-    ...useSome(sources?.pending('corrections')),
+  const sessions = [
     ...useSome(sources?.flaggedSessions()),
     ...useSome(sources?.overtimeSessions(company.review_overtime_minutes)),
   ];
   return {
     LeaveInbox: useSome(sources?.pending('leaveRequests')).length,
-    Review: uniqBy(toReview, ({ id }) => id).length,
+    Review: useSome(sources?.pending('corrections')).length + reviewQueue(sessions, company).length,
     Support: useSome(sources?.openTickets()).length,
   };
 }

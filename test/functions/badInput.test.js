@@ -2,7 +2,7 @@ import * as callables from '@tallydoor/functions/callables.js';
 import { examine } from '@tallydoor/functions/domain/inputs/check.js';
 import { readKioskCode, writeKioskCode } from '@tallydoor/functions/domain/kioskCode.js';
 import { set } from 'es-toolkit/compat';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import refusals from '../../localization/locales/en/refusals.json';
 import { emptyDatabase } from '../support/server.js';
 import { playEveryCallable } from '../support/story.js';

@@ -4,7 +4,7 @@ import { isOpen } from '@tallydoor/functions/domain/spans.js';
 import { MINUTE, SECOND } from '@tallydoor/functions/domain/time.js';
 import { calculate, withinMonth } from '@tallydoor/functions/domain/timesheet.js';
 import { omit, sortBy } from 'es-toolkit';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import {
   emptyDatabase,
   local,
@@ -48,28 +48,24 @@ const ACTIONS = {
   job: (_, now) => runJob('closeForgottenSessions', now),
   async shift(person, now, { replacing, ...pattern }) {
     const replaces = replacing ? (await recordsOf(company.docs.shifts, person))[0]?.id : null;
-    return company.manager
-      .at(now)
-      .call('saveShift', {
-        request_id: newId(),
-        member_id: person.id,
-        type: 'night',
-        break_minutes: 45,
-        replaces,
-        ...pattern,
-      });
+    return company.manager.at(now).call('saveShift', {
+      request_id: newId(),
+      member_id: person.id,
+      type: 'night',
+      break_minutes: 45,
+      replaces,
+      ...pattern,
+    });
   },
   clear: (person, now, { date: from }) =>
     company.manager
       .at(now)
       .call('clearShifts', { request_id: newId(), member_ids: [person.id], from, to: from }),
   leave: (person, now, { allDay, date: day, start, end }) =>
-    company.manager
-      .at(now)
-      .call('enterLeave', {
-        member_id: person.id,
-        ...(allDay ? dayLeave(day) : hourLeave(day, start, end)),
-      }),
+    company.manager.at(now).call('enterLeave', {
+      member_id: person.id,
+      ...(allDay ? dayLeave(day) : hourLeave(day, start, end)),
+    }),
 };
 
 async function storedRecords(person) {

@@ -67,7 +67,10 @@ export const typedCode = (length) =>
     rule('codeLength', (code) => code.length === length, { length }),
   );
 
-export const choice = (values) => mixed().required().oneOf(values);
+export const choice = (values) =>
+  mixed()
+    .required()
+    .oneOf(values, ({ value }) => (value === '' ? REQUIRED : INVALID));
 
 export const flag = () =>
   boolean()

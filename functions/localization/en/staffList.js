@@ -1,5 +1,9 @@
 export default {
   importedBalance: 'Staff import',
+  noColumn: {
+    name: 'No column is recognised as the name. Head it “Name”, or match it by hand.',
+    email: 'No column is recognised as the e-mail address. Head it “E-mail”, or match it by hand.',
+  },
   missing: { name: 'The name is missing.', email: 'The e-mail address is missing.' },
   unreadable: {
     name: 'The name “{{value}}” is over 100 characters, or holds one that cannot be shown.',

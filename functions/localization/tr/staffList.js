@@ -1,5 +1,9 @@
 export default {
   importedBalance: 'Personel aktarımı',
+  noColumn: {
+    name: 'Ad sütunu tanınamadı. Başlığını “Ad soyad” yapın ya da elle eşleyin.',
+    email: 'E-posta sütunu tanınamadı. Başlığını “E-posta” yapın ya da elle eşleyin.',
+  },
   missing: { name: 'Ad eksik.', email: 'E-posta adresi eksik.' },
   unreadable: {
     name: '“{{value}}” adı 100 karakterden uzun ya da gösterilemeyen bir karakter içeriyor.',

@@ -1,5 +1,7 @@
+import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import { PASSWORD } from '../../../dev/sample/logins.js';
+import { inspectScreen } from './accessibility.js';
 import { APP_URL, PHONE } from './browser.js';
 
 /** Runs in the page: the camera films a canvas, on which a test can hold up a picture. */
@@ -76,6 +78,15 @@ export async function openDevice(browser, faults, options) {
       await device.lacks('Welcome back');
       await expect(page.getByRole('heading').first()).toBeVisible();
     },
+    async choose(button, name, buffer, mimeType = 'application/pdf') {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), device.tap(button)]);
+      await chooser.setFiles({ name, mimeType, buffer });
+    },
+    async download(button) {
+      const [download] = await Promise.all([page.waitForEvent('download'), device.tap(button)]);
+      return readFileSync(await download.path());
+    },
+    picture: async (name) => faults.push(...(await inspectScreen(page, name))),
     photographCode: () => page.getByRole('img', { name: 'QR code' }).screenshot(),
     holdUp: (png) =>
       page.evaluate((url) => window.holdUp(url), `data:image/png;base64,${png.toString('base64')}`),

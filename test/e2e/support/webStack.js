@@ -10,13 +10,13 @@ import { localAdapters } from '../../../dev/standIns/adapters.js';
 import { layout } from '../../support/layout.js';
 
 /** Empty emulators, and an optimised web build of the dev entry. */
-export async function startWebStack(run) {
+export async function startWebStack(run, options) {
   await execa({
     preferLocal: true,
     env: EXPO_ENV,
   })`expo export --platform web --output-dir dist dev`;
   await rm(layout.folder, { recursive: true, force: true });
-  await startEmulators(run, layout);
+  await startEmulators(run, layout, options);
   await startSideServer(run, layout, localAdapters());
 
   const server = createServer(sirv('dev/dist', { single: true, dev: true }));

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { dirname } from 'node:path';
 import { orderBy } from 'es-toolkit';
 
 export const sample = JSON.parse(readFileSync('.local/sample.json'));
@@ -11,23 +12,25 @@ const COMPARISONS = {
   in: (value, others) => others.includes(value),
 };
 
-const recordAt = (path) =>
-  path in sample.documents ? { ...sample.documents[path], id: path.split('/').at(-1) } : null;
+const recordAt = (documents, path) =>
+  path in documents ? { ...documents[path], id: path.split('/').at(-1) } : null;
 
-function find({ collection, where = [], orderBy: [field, direction] = ['id'], limit }) {
-  const records = Object.keys(sample.documents)
+function find(documents, { collection, where = [], orderBy: [field, direction] = ['id'], limit }) {
+  const records = Object.keys(documents)
     .filter((path) => path.startsWith(`${collection}/`))
-    .map(recordAt)
+    .map((path) => recordAt(documents, path))
     .filter((record) => where.every(([name, how, other]) => COMPARISONS[how](record[name], other)));
   return orderBy(records, [field], [direction ?? 'asc']).slice(0, limit);
 }
 
 export const sampleRecords = (name, ...where) =>
-  find({ collection: `companies/${sample.manager.companyId}/${name}`, where });
+  find(sample.documents, { collection: `companies/${sample.manager.companyId}/${name}`, where });
 
 /** Serves the recorded sample company. `reportFor(source)` may answer a watch in its place. */
 export function createFakeBackend({ account = null, replies = {}, reportFor }) {
   const answers = { getServerStatus: { minimum_app_version: '1.0.0' }, ...replies };
+  const documents = { ...sample.documents };
+  const watchers = new Map();
   let onAccount;
   return {
     watchAccount(listener) {
@@ -35,8 +38,21 @@ export function createFakeBackend({ account = null, replies = {}, reportFor }) {
       listener(account);
     },
     watch(source, report) {
-      const data = source.document ? recordAt(source.document) : find(source);
-      report(reportFor?.(source) ?? { status: 'live', data });
+      const tell = () => {
+        const data = source.document
+          ? recordAt(documents, source.document)
+          : find(documents, source);
+        report(reportFor?.(source) ?? { status: 'live', data });
+      };
+      watchers.set(tell, source.document ?? source.collection);
+      tell();
+      return () => watchers.delete(tell);
+    },
+    /** Writes a document as the server would. */
+    change(name, fields) {
+      const path = `companies/${sample.manager.companyId}/${name}`;
+      documents[path] = fields;
+      watchers.forEach((watched, tell) => [path, dirname(path)].includes(watched) && tell());
     },
     call: jest.fn(async (name) => ({ ...answers[name], server_time: Date.now() })),
     write: jest.fn(async () => {}),

@@ -1,4 +1,5 @@
 // The phone's side of each native module, in the shapes that their sources give.
+import { NativeModules } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 // Hermes has only these three parts of Intl.
@@ -48,4 +49,20 @@ jest.mock('expo-camera', () => ({
 jest.mock('expo-haptics');
 jest.mock('expo-keep-awake');
 jest.mock('expo-location');
-jest.mock('expo-notifications');
+jest.mock('expo-notifications', () => ({
+  SchedulableTriggerInputTypes: require('expo-notifications/build/Notifications.types')
+    .SchedulableTriggerInputTypes,
+  addNotificationReceivedListener: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getDevicePushTokenAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+}));
+
+// Android's pickers only have to exist: the tests answer in their place.
+for (const picker of ['Date', 'Time', 'MaterialDate', 'MaterialTime'])
+  NativeModules[`RNC${picker}Picker`] = {};
