@@ -2,7 +2,11 @@ import { limitAsync } from 'es-toolkit';
 import * as Notifications from 'expo-notifications';
 
 export const noticePermission = {
-  get: () => Notifications.getPermissionsAsync(),
+  // Android reports 'denied' even before it has asked.
+  async get() {
+    const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+    return { status: status === 'denied' && canAskAgain ? 'undetermined' : status };
+  },
   request: () => Notifications.requestPermissionsAsync(),
 };
 

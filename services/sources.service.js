@@ -29,8 +29,6 @@ export function sourcesFor({ companyId, memberId }) {
     member: (id) => one('members', id, id === memberId),
 
     timesheet: (id, month) => one('timesheets', timesheetId(id, month), id === memberId),
-    atWork: () => many('presence', [['auto_close_at', '>', 0]]),
-    sessions: (from, to) => many('sessions', dated(from, to)),
     shifts: (from, to, branchId) =>
       many('shifts', [branchId && ['branch_id', '==', branchId], ...dated(from, to)]),
 
@@ -61,8 +59,6 @@ export function sourcesFor({ companyId, memberId }) {
       many('ticketMessages', [of(ticket.member_id), ['ticket_id', '==', ticket.id]]),
 
     corrections: (id, date) => many('corrections', [of(id), ['date', '==', date]]),
-    flaggedSessions: () => many('sessions', [['flagged', '==', true]]),
-    overtimeSessions: (minutes) => many('sessions', [['unreviewed_overtime', '>', minutes]]),
     audit: (id) => many('audit', [of(id)], { orderBy: ['at', 'desc'] }),
     payAdjustments: (id, month) => many('payAdjustments', [of(id), ['month', '==', month]]),
     payrollRow: (id, month) => one('payrollRows', timesheetId(id, month)),

@@ -81,7 +81,7 @@ async function scan(txn, context) {
   );
   admit(member, token);
 
-  const last = presence?.last_scan;
+  const last = JSON.parse(presence?.last_scan ?? null);
   const ignored = last && { action: 'ignored', time: last.answer.time, standing: last.answer };
   if (last?.request_id === input.requestId) return last.answer;
   if (presence?.ignored_requests?.includes(input.requestId)) return ignored;
@@ -97,7 +97,7 @@ async function scan(txn, context) {
 
   const answer = await checkInOrOut(txn, context, { member, branch: kiosk.branch, target });
   txn.patch(presenceRef, {
-    last_scan: { request_id: input.requestId, answer },
+    last_scan: JSON.stringify({ request_id: input.requestId, answer }),
     ignored_requests: [],
   });
   bindDevice(txn, context, member);

@@ -19,6 +19,7 @@ const COMPANY_COLLECTIONS = [
   'payrollRuns',
   'presence',
   'readMarkers',
+  'reviews',
   'sessions',
   'shifts',
   'templates',

@@ -1,13 +1,9 @@
-import { groupBy, sumBy, uniqBy } from 'es-toolkit';
-import { monthOf } from './calendar.js';
+import { groupBy, sumBy } from 'es-toolkit';
 import { isOpen } from './spans.js';
 
 const FLAGS = ['auto_closed', 'doubtful_check_out', 'in_outside_m', 'out_outside_m'];
 
 const flagsOf = (session) => FLAGS.filter((flag) => session[flag]);
-
-export const unacceptedFlags = (session) =>
-  flagsOf(session).filter((flag) => !session.accepted?.flags.includes(flag));
 
 /** An acceptance covers what is there now. A new flag, or more overtime, asks again. */
 export const accepted = (session, managerId) => ({
@@ -19,28 +15,21 @@ export const accepted = (session, managerId) => ({
   },
 });
 
-/**
- * Adds the fields that the review queue asks for. A day's overtime is noted on its last closed
- * session, and compared with the company's threshold only when asked, so that can change freely.
- */
+/** Gives a function that marks a session for review. A day's overtime marks its last closed one. */
 export function reviewMarker(sessions) {
   const byDate = groupBy(sessions, (session) => session.date);
   return (session) => {
     const ofDate = byDate[session.date];
     const overtime = sumBy(ofDate, (one) => one.overtime_minutes);
-    const carriesIt =
+    const hasLongOvertime =
+      overtime > session.review_overtime_minutes &&
       session === ofDate.findLast((one) => !isOpen(one)) &&
       !ofDate.some((one) => one.accepted?.overtime >= overtime);
+    const hasNewFlag = flagsOf(session).some((flag) => !session.accepted?.flags.includes(flag));
     return {
       ...session,
-      flagged: unacceptedFlags(session).length > 0,
-      unreviewed_overtime: carriesIt ? overtime : 0,
+      needs_review: hasLongOvertime || hasNewFlag,
+      unreviewed_overtime: hasLongOvertime ? overtime : 0,
     };
   };
 }
-
-/** Each marked session once. A lowered threshold can mark those of a locked month, which are done. */
-export const reviewQueue = (marked, company) =>
-  uniqBy(marked, ({ id }) => id).filter(
-    ({ date }) => !company.locked_months.includes(monthOf(date)),
-  );

@@ -23,6 +23,7 @@ export const newSession = ({ id, time, branchId, company, deviceId = null, place
   branch_id: branchId,
   device_id: deviceId,
   grace_minutes: company.grace_minutes,
+  review_overtime_minutes: company.review_overtime_minutes,
   check_in: time,
   in_lat: place.lat,
   in_lng: place.lng,

@@ -23,22 +23,16 @@ async function settledAt({ company, docs, now }, last) {
 
 /** What keeps a month from being locked, other than its draft. */
 export async function obstaclesToLock(context, month) {
-  const { company, docs, now } = context;
+  const { docs, now } = context;
   const [first, last] = [firstOfMonth(month), lastOfMonth(month)];
   const inMonth = (query, field = 'date') =>
     query.where(field, '>=', first).where(field, '<=', last);
   const pending = (collection) => collection.where('status', '==', 'pending');
 
-  // In this order, the index is searched among the few with overtime, not the whole month.
-  const longOvertime = docs.sessions
-    .where('unreviewed_overtime', '>', company.review_overtime_minutes)
-    .orderBy('unreviewed_overtime');
-
-  const [until, open, flagged, overtime, corrections, leave] = await Promise.all([
+  const [until, open, unreviewed, corrections, leave] = await Promise.all([
     settledAt(context, last),
     findAll(inMonth(docs.presence, 'open.date').select('open').limit(MOST_LISTED)),
-    findAll(inMonth(docs.sessions.where('flagged', '==', true)).select()),
-    findAll(inMonth(longOvertime).select()),
+    countOf(inMonth(docs.reviews)),
     countOf(inMonth(pending(docs.corrections))),
     findAll(
       pending(docs.leaveRequests)
@@ -50,7 +44,7 @@ export async function obstaclesToLock(context, month) {
   const bearsOnMonth = ({ from, to, days }) =>
     first <= to && (from <= last || days[0]?.date <= last);
   const counts = {
-    unreviewed: new Set([...flagged, ...overtime].map(({ id }) => id)).size,
+    unreviewed,
     corrections,
     leave: leave.filter(bearsOnMonth).length,
   };

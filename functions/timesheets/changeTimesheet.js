@@ -1,10 +1,10 @@
-import { groupBy, isEqual, keyBy, pick, union, uniq } from 'es-toolkit';
+import { groupBy, isEqual, pick, pickBy, union, uniq } from 'es-toolkit';
 import { monthOf } from '../domain/calendar.js';
-import { autoCloseTime, closeForgotten } from '../domain/hours/autoClose.js';
+import { closeForgotten } from '../domain/hours/autoClose.js';
 import { requireUnlocked } from '../domain/locks.js';
+import { AWAY, presenceAfter } from '../domain/presence.js';
 import { refuse } from '../domain/refusal.js';
 import { REMINDER_LEAD } from '../domain/shifts.js';
-import { isOpen } from '../domain/spans.js';
 import { dateAt, DAY } from '../domain/time.js';
 import {
   calculate,
@@ -48,29 +48,26 @@ const jobTimes = (now) => (shift, earlier) => ({
   absence_check_at: shift.end > now ? shift.end : null,
 });
 
+const toReview = ({ sessions }) => sessions.filter((session) => session.needs_review);
+
 function writeRecords(txn, collection, memberId, before, after, extrasOf) {
-  const earlier = keyBy(before, (record) => record.id);
+  const earlier = new Map(before.map((record) => [record.id, record]));
   for (const record of after) {
-    if (!isEqual(earlier[record.id], record)) {
-      txn.patch(collection.doc(record.id), {
-        ...record,
-        ...extrasOf?.(record, earlier[record.id]),
-        member_id: memberId,
-      });
+    const old = earlier.get(record.id);
+    if (!old) {
+      txn.set(collection.doc(record.id), { ...record, ...extrasOf?.(record), member_id: memberId });
+    } else if (!isEqual(old, record)) {
+      const changes = pickBy(record, (value, field) => !isEqual(value, old[field]));
+      txn.patch(collection.doc(record.id), { ...changes, ...extrasOf?.(record, old) });
     }
-    delete earlier[record.id];
+    earlier.delete(record.id);
   }
-  for (const id of Object.keys(earlier)) txn.delete(collection.doc(id));
+  for (const id of earlier.keys()) txn.delete(collection.doc(id));
 }
 
-function writePresence(txn, ref, stored, { sessions, shifts }) {
-  const session = sessions.find(isOpen);
-  const presence = {
-    open: session ? pick(session, ['id', 'check_in', 'date', 'branch_id', 'late_minutes']) : null,
-    auto_close_at: session ? autoCloseTime(session, shifts) : null,
-  };
-  const before = { open: stored?.open ?? null, auto_close_at: stored?.auto_close_at ?? null };
-  if (!isEqual(before, presence)) txn.patch(ref, presence);
+function writePresence(txn, ref, stored, presence) {
+  if (!isEqual(presence, pick({ ...AWAY, ...stored }, Object.keys(presence))))
+    txn.patch(ref, presence);
 }
 
 function writeMonth(txn, { company, now }, { ref, memberId, month, stored, before }, after) {
@@ -114,8 +111,14 @@ export async function changeTimesheet(txn, { docs, now }, { memberId, around }, 
     for (const one of loaded)
       writeMonth(txn, { company, now }, one, byMonth[one.month] ?? EMPTY_TIMESHEET);
     writeRecords(txn, docs.sessions, memberId, before.sessions, after.sessions);
+    writeRecords(txn, docs.reviews, memberId, toReview(before), toReview(after));
     writeRecords(txn, docs.shifts, memberId, before.shifts, after.shifts, jobTimes(now));
-    writePresence(txn, docs.presence.doc(memberId), presence, after);
+    writePresence(
+      txn,
+      docs.presence.doc(memberId),
+      presence,
+      presenceAfter(presence, before, after, now),
+    );
     return after;
   }
 

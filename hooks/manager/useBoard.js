@@ -1,20 +1,20 @@
 import { plusDays } from '@tallydoor/functions/domain/calendar';
 import { liveStatus } from '@tallydoor/functions/domain/hours/liveStatus';
 import { isInForce } from '@tallydoor/functions/domain/leaveBalance';
+import { AWAY } from '@tallydoor/functions/domain/presence';
 import { countBy, groupBy, sortBy } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { combineLive, mapLive } from '../../utils/live';
 import { useLive, useMembership, useNow, useToday } from '../common';
 import { useActiveMembers, usePeopleFilter } from './usePeople';
 
-/** Watches a source, and groups its records by member in the order of `timeField`. */
-function useByMember(source, timeField) {
+/** Watches a source, and groups its records by member, in time order. */
+function useByMember(source) {
   const live = useLive(source);
   const data = useMemo(
     () =>
-      live.data &&
-      groupBy(sortBy(live.data, [timeField]), (record) => record.member_id ?? record.id),
-    [live.data, timeField],
+      live.data && groupBy(sortBy(live.data, ['start']), (record) => record.member_id ?? record.id),
+    [live.data],
   );
   return { ...live, data };
 }
@@ -28,19 +28,18 @@ export function useBoard() {
 
   const parts = combineLive({
     people: useActiveMembers(),
-    presence: useByMember(sources.atWork(), 'auto_close_at'),
-    shifts: useByMember(sources.shifts(yesterday, today), 'start'),
-    sessions: useByMember(sources.sessions(yesterday, today), 'check_in'),
-    leave: useByMember(sources.approvedLeave(yesterday, today), 'start'),
+    presence: useByMember(sources.all('presence')),
+    shifts: useByMember(sources.shifts(yesterday, today)),
+    leave: useByMember(sources.approvedLeave(yesterday, today)),
   });
-  const everyone = mapLive(parts, ({ people, presence, shifts, sessions, leave }) =>
+  const everyone = mapLive(parts, ({ people, presence, shifts, leave }) =>
     people.map(({ id, name, branch_id }) => {
       const records = {
         shifts: shifts[id] ?? [],
-        sessions: sessions[id] ?? [],
+
         leave: leave[id]?.filter(isInForce) ?? [],
       };
-      const state = liveStatus(presence[id]?.[0], records, { now, company });
+      const state = liveStatus(presence[id]?.[0] ?? AWAY, records, { now, company });
       // People count where they are, or are expected, before where they belong.
       return { id, name, ...state, branch_id: (state.open ?? state.shift)?.branch_id ?? branch_id };
     }),

@@ -1,5 +1,4 @@
 import { MOST_ACCEPTED } from '@tallydoor/functions/domain/inputs/corrections';
-import { reviewQueue } from '@tallydoor/functions/domain/review';
 import { intersection, sortBy } from 'es-toolkit';
 import { useState } from 'react';
 import { combineLive, mapLive } from '../../utils/live';
@@ -7,17 +6,16 @@ import { useAction, useBatches, useLive, useMembership, useWords } from '../comm
 
 export function useReview() {
   const { t } = useWords();
-  const { company, sources } = useMembership();
+  const { sources } = useMembership();
   const batches = useBatches();
   const [ticked, setTicked] = useState([]);
   const parts = combineLive({
     requests: useLive(sources.pending('corrections')),
-    flagged: useLive(sources.flaggedSessions()),
-    overtime: useLive(sources.overtimeSessions(company.review_overtime_minutes)),
+    sessions: useLive(sources.all('reviews')),
   });
-  const items = mapLive(parts, ({ requests, flagged, overtime }) => [
+  const items = mapLive(parts, ({ requests, sessions }) => [
     ...sortBy(requests, ['created_at']).map((request) => ({ id: request.id, request })),
-    ...sortBy(reviewQueue([...flagged, ...overtime], company), ['check_in']).map((session) => ({
+    ...sortBy(sessions, ['check_in']).map((session) => ({
       id: session.id,
       session,
     })),

@@ -20,14 +20,14 @@ import { checkInPills, checkOutPills } from '../../utils/sessionPills';
 function SessionRow({ session, isChosen, onToggle }) {
   const words = useWords();
   const { t, format } = words;
-  const { company, sources } = useMembership();
+  const { sources } = useMembership();
   const go = useGo();
   const { member_id: member, date, unreviewed_overtime: overtime } = session;
   const name = useLive(sources.member(member)).data?.name ?? '…';
   const flags = {
     ...session,
     late_minutes: 0,
-    overtime_minutes: overtime > company.review_overtime_minutes ? overtime : 0,
+    overtime_minutes: overtime,
   };
   return (
     <Inline gap={null} style={{ paddingRight: SPACE.md }}>

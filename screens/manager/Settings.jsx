@@ -1,11 +1,13 @@
+import { companySettingsInput } from '@tallydoor/functions/domain/inputs/company';
+import { pick } from 'es-toolkit';
 import { CompanyFields } from '../../components/account/CompanyFields';
 import { TitledPanel } from '../../components/common';
 import { Submit, TextField } from '../../components/fields';
 import { Screen } from '../../components/layout';
-import { useWords } from '../../hooks/common';
+import { useMembership, useWords } from '../../hooks/common';
 import { useSettings } from '../../hooks/manager/useSettings';
 
-export function Settings() {
+function SettingsForm() {
   const { t } = useWords();
   const form = useSettings();
   return (
@@ -40,4 +42,10 @@ export function Settings() {
       <Submit form={form} label={t('common.save')} />
     </Screen>
   );
+}
+
+/** A browser keeps this screen open, so it starts again when someone else changes a setting. */
+export function Settings() {
+  const settings = pick(useMembership().company, Object.keys(companySettingsInput.fields));
+  return <SettingsForm key={JSON.stringify(settings)} />;
 }

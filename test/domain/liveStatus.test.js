@@ -1,5 +1,6 @@
 import { liveStatus } from '@tallydoor/functions/domain/hours/liveStatus.js';
 import { leavePeriod } from '@tallydoor/functions/domain/leave.js';
+import { AWAY } from '@tallydoor/functions/domain/presence.js';
 import { shiftOn } from '@tallydoor/functions/domain/shifts.js';
 
 const company = { timezone: 'UTC', grace_minutes: 10 };
@@ -8,8 +9,8 @@ const night = shiftOn('2026-06-10', { start: '22:00', end: '06:00', break_minute
 
 const statusAt = (time, records, presence) =>
   liveStatus(
-    presence,
-    { shifts: [night], sessions: [], leave: [], ...records },
+    { ...AWAY, ...presence },
+    { shifts: [night], leave: [], ...records },
     { now: at(time), company },
   ).status;
 
@@ -38,11 +39,12 @@ test('someone on a break is off, and a forgotten session ends without a write', 
     check_in: at('10 22:00'),
     check_out: at('11 01:00'),
   };
-  expect(statusAt('11 01:20', { sessions: [session] })).toBe('off');
+  expect(statusAt('11 01:20', {}, { recent: [session] })).toBe('off');
 
   const open = { ...session, check_out: null };
   const presence = { open, auto_close_at: at('11 14:00') };
-  expect(
-    ['11 13:59', '11 14:00'].map((time) => statusAt(time, { sessions: [open] }, presence)),
-  ).toEqual(['working', 'off']);
+  expect(['11 13:59', '11 14:00'].map((time) => statusAt(time, {}, presence))).toEqual([
+    'working',
+    'off',
+  ]);
 });

@@ -52,6 +52,7 @@ const figures = fc
       check_in: start + 59_999,
       check_out: end + 1,
       grace_minutes: 10,
+      review_overtime_minutes: 60,
     })),
   }))
   .map((records) => calculate(records, ZONE));

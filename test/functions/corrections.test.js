@@ -147,23 +147,23 @@ test('"I forgot to check out" checks in at that scan and asks about the earlier 
     reason: 'Forgot',
   });
   expect(await sessions()).toMatchObject([
-    { check_out: local('2026-06-10 23:00'), overtime_minutes: 0, flagged: true },
+    { check_out: local('2026-06-10 23:00'), overtime_minutes: 0, needs_review: true },
     { check_in: local('2026-06-11 07:58'), check_out: null, date: '2026-06-11' },
   ]);
   await company.manager
     .at(local('2026-06-11 09:00'))
     .must('decideCorrection', { id, decision: 'approved' });
-  expect((await sessions())[0].flagged).toBe(false);
+  expect((await sessions())[0].needs_review).toBe(false);
 });
 
 test('accepting clears a flag and overtime, until the overtime grows', async () => {
   const replaces = await addShift(company, person, '2026-06-10 09:00-15:00');
   await person.at(local('2026-06-10 09:00')).scan(company.kiosk, { lat: 42, lng: 29 });
   const { id, ...session } = await scanAt(company, person, '2026-06-10 17:00');
-  expect(session).toMatchObject({ flagged: true, unreviewed_overtime: 120 });
+  expect(session).toMatchObject({ needs_review: true, unreviewed_overtime: 120 });
 
   await manager.must('acceptSessions', { ids: [id] });
-  expect(await sessions()).toMatchObject([{ flagged: false, unreviewed_overtime: 0 }]);
+  expect(await sessions()).toMatchObject([{ needs_review: false, unreviewed_overtime: 0 }]);
   await addShift(company, person, '2026-06-10 09:00-14:00', { replaces });
-  expect(await sessions()).toMatchObject([{ flagged: false, unreviewed_overtime: 180 }]);
+  expect(await sessions()).toMatchObject([{ needs_review: true, unreviewed_overtime: 180 }]);
 });

@@ -64,7 +64,7 @@ test.each(['2026-06-11 01:00', '2026-06-12 01:00'])(
 
     await runTwiceAtOnce('closeForgottenSessions', time);
     expect(await recordsOf(company.docs.sessions, person)).toMatchObject([
-      { check_out: local('2026-06-10 17:00'), auto_closed: true, flagged: true },
+      { check_out: local('2026-06-10 17:00'), auto_closed: true, needs_review: true },
     ]);
     expect(await kinds()).toEqual(['autoClosed']);
   },

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { keyBy } from 'es-toolkit';
+import { uniqueEmail } from '../../dev/sample/actors.js';
 import {
   contentsOf,
   emptyDatabase,
@@ -108,4 +110,24 @@ test('rehiring adds a spell and brings the login back', async () => {
     { joined: '2026-01-05', left: null },
   ]);
   expect((await person.scan(company.kiosk)).action).toBe('check_in');
+});
+
+test('changes of role and address are audited, and a new address ends the old login', async () => {
+  await manager.must('saveMember', {
+    ...person.form,
+    role: 'manager',
+    email: uniqueEmail(),
+    reason: 'Promoted',
+  });
+  const trail = keyBy(await recordsOf(company.docs.audit, person), ({ kind }) => kind);
+  expect(trail).toMatchObject({
+    role_changed: {
+      actor_id: manager.id,
+      before: { role: 'staff' },
+      after: { role: 'manager' },
+      reason: 'Promoted',
+    },
+    email_changed: { before: { email: person.email } },
+  });
+  expect(await person.scan(company.kiosk)).toEqual({ error: 'no-access' });
 });

@@ -1,6 +1,7 @@
 import * as callables from '@tallydoor/functions/callables.js';
-import { companyDocs } from '@tallydoor/functions/core/documents.js';
-import { mapValues, omit } from 'es-toolkit';
+import { companyDocs, findAll } from '@tallydoor/functions/core/documents.js';
+import { mapValues, omit, xor } from 'es-toolkit';
+import auditTexts from '../../localization/locales/en/audit.json';
 import { adapters, contentsOf, emptyDatabase } from '../support/server.js';
 import { playEveryCallable } from '../support/story.js';
 
@@ -34,4 +35,12 @@ test('any call sent again, as after a lost reply, changes nothing more', async (
     return second.error ? first : second;
   });
   expect([...played].sort()).toEqual(Object.keys(callables).sort());
+
+  const trail = await findAll(adapters.db.collectionGroup('audit'));
+  expect(
+    xor(
+      trail.map(({ kind }) => kind),
+      Object.keys(auditTexts.kinds),
+    ),
+  ).toEqual(['pay_changed', 'role_changed', 'email_changed']);
 });

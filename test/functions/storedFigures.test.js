@@ -1,7 +1,7 @@
 import { datesFrom } from '@tallydoor/functions/domain/calendar.js';
 import { BREAK_MODES } from '@tallydoor/functions/domain/shifts.js';
 import { isOpen } from '@tallydoor/functions/domain/spans.js';
-import { MINUTE, SECOND } from '@tallydoor/functions/domain/time.js';
+import { DAY, MINUTE, SECOND } from '@tallydoor/functions/domain/time.js';
 import { calculate, withinMonth } from '@tallydoor/functions/domain/timesheet.js';
 import { omit, sortBy } from 'es-toolkit';
 import * as fc from 'fast-check';
@@ -99,6 +99,9 @@ test('after any order of scans, edits and jobs, the stored figures equal a fresh
       const records = await storedRecords(person);
       const fresh = calculate(records, ZONE);
       expect(sortBy(records.sessions, ['check_in'])).toEqual(fresh.sessions);
+      expect(sortBy(await recordsOf(company.docs.reviews, person), ['check_in'])).toMatchObject(
+        fresh.sessions.filter((one) => one.needs_review),
+      );
       for (const month of ['2026-06', '2026-07']) {
         const stored = await readTimesheet(company, person, month);
         expect(withinMonth(stored, month)).toEqual(withinMonth(fresh, month));
@@ -107,6 +110,8 @@ test('after any order of scans, edits and jobs, the stored figures equal a fresh
       }
       const presence = await read(company.docs.presence.doc(person.id));
       expect(presence?.open?.id).toBe(fresh.sessions.find(isOpen)?.id);
+      const lastDay = (sessions) => sessions.filter(({ check_out }) => check_out > now - DAY);
+      expect(lastDay(fresh.sessions)).toMatchObject(lastDay(presence?.recent ?? []));
     },
   );
   await fc.assert(property, {

@@ -41,14 +41,14 @@ test('every source of the app is open to those who watch it, and a manager’s t
     ['announcements'],
     ['announcements', ['*', 'another-branch']],
     ['approvedLeave', day, day],
-    ['atWork'],
+    ['all', 'presence'],
     ['audit'],
     ['decidedLeave'],
-    ['flaggedSessions'],
+
     ['openTickets'],
-    ['overtimeSessions', 60],
+
     ['pending', 'corrections'],
-    ['sessions', day, day],
+
     ['shifts', day, day, company.branch.id],
     ['tickets'],
   ];

@@ -46,6 +46,7 @@ export const COMPANY_RULES = {
     only: { announcements: [] },
     change: { announcements: ['a'] },
   },
+  reviews: readBy(MANAGER),
   sessions: ownedByField,
   shifts: ownedByField,
   templates: readBy(MANAGER),

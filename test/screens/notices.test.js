@@ -74,7 +74,10 @@ test('tapping a notification opens its subject', async () => {
 });
 
 test('the app says why before it asks to send notifications', async () => {
-  Notifications.getPermissionsAsync.mockResolvedValue({ status: 'undetermined' });
+  Notifications.getPermissionsAsync.mockResolvedValue({
+    status: Platform.OS === 'ios' ? 'undetermined' : 'denied',
+    canAskAgain: true,
+  });
   Notifications.requestPermissionsAsync.mockResolvedValue({ status: 'granted' });
   await openApp('Today', { account: staff });
   expect([Notifications.requestPermissionsAsync.mock.calls, scheduled()]).toEqual([[], []]);

@@ -9,7 +9,7 @@ import { openApp, setConnected, settle, tap } from './support/openApp';
 const [{ text: CODE }] = sample.replies.getKioskCodes.codes;
 const [{ last_scan: CHECK_IN }] = sampleRecords('presence', ['auto_close_at', '>', 0]);
 
-const openScan = (recordScan = CHECK_IN.answer) =>
+const openScan = (recordScan = JSON.parse(CHECK_IN).answer) =>
   openApp('Scan', { account: sample.staff, replies: { recordScan } });
 const showCode = () => fireEvent(screen.getByTestId('camera'), 'barcodeScanned', { data: CODE });
 const scansSent = (backend) =>

@@ -7,10 +7,11 @@ import { dayLeaveOn, endOfHourlyLeave } from './leaveCover.js';
 
 /**
  * A member's line on the live board: the first of working, leave, late, absent and off that holds.
- * `records` are their shifts, sessions and leave since yesterday, in time order.
+ * `shifts` and `leave` are those of yesterday and today, in time order.
  */
-export function liveStatus(presence, records, { now, company }) {
-  const { shifts, sessions, leave } = records;
+export function liveStatus({ open, auto_close_at, recent }, { shifts, leave }, { now, company }) {
+  const sessions = open ? [...recent, open] : recent;
+  const records = { shifts, sessions, leave };
   const today = dateAt(now, company.timezone);
   const running = shifts.find((shift) => contains(shift, now));
   const ended = shifts.findLast(
@@ -18,10 +19,10 @@ export function liveStatus(presence, records, { now, company }) {
   );
   const shift = running ?? shifts.find(({ start }) => start > now) ?? ended;
 
-  if (presence?.open && now < presence.auto_close_at) {
-    const { open } = presence;
-    const earlier = sessions.filter(({ id, date }) => date === open.date && id !== open.id);
-    const late = sumBy([open, ...earlier], (session) => session.late_minutes);
+  if (open && now < auto_close_at) {
+    const late = sumBy(sessions, (session) =>
+      session.date === open.date ? session.late_minutes : 0,
+    );
     return { status: 'working', shift, late, open };
   }
   if (dayLeaveOn(running?.date ?? today, leave) || endOfHourlyLeave(now, leave) > now) {
