@@ -6,9 +6,10 @@ import { App } from '../App';
 import { createBackend } from '../services/backend.service';
 import { connectFirebase } from '../services/firebase.service';
 import { PROJECT_ID, REGION } from './addresses';
+import { Baselines } from './app/Baselines';
 import { createLocalPush } from './app/localPush';
 import { offerSampleCamera } from './app/sampleCamera';
-import { host, ports } from './app/stackAddress';
+import { host, ports, startOption } from './app/stackAddress';
 
 const firebase = connectFirebase({ projectId: PROJECT_ID, apiKey: 'any', region: REGION });
 connectAuthEmulator(firebase.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
@@ -19,4 +20,12 @@ offerSampleCamera();
 
 const adapters = { backend: createBackend({ ...firebase, functionsUrl }), push: createLocalPush() };
 
-registerRootComponent(() => <App adapters={adapters} />);
+const baseline = startOption('baseline');
+
+registerRootComponent(() =>
+  baseline ? (
+    <Baselines backend={adapters.backend} document={baseline} />
+  ) : (
+    <App adapters={adapters} />
+  ),
+);

@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { sideServer } from './stackAddress';
+import { sideServer, startOption } from './stackAddress';
 
 const SIDE = 720;
 const CODE_SIDE = 220;
@@ -29,7 +29,7 @@ async function filmSampleKiosk() {
 /** With no camera, or with ?camera=sample, the browser's camera looks at the sample kiosk. */
 export async function offerSampleCamera() {
   if (Platform.OS !== 'web' || !navigator.mediaDevices) return;
-  const isAskedFor = new URLSearchParams(window.location.search).get('camera') === 'sample';
+  const isAskedFor = startOption('camera') === 'sample';
   const devices = await navigator.mediaDevices.enumerateDevices();
   if (isAskedFor || !devices.some((device) => device.kind === 'videoinput')) {
     navigator.mediaDevices.getUserMedia = filmSampleKiosk;

@@ -9,3 +9,7 @@ const [name, appPort] = origin.split(':');
 export const host = name;
 export const ports = portsFrom(appPort);
 export const sideServer = `http://${host}:${ports.mailbox}`;
+
+/** An option in the query of the address at which a browser opened the app. */
+export const startOption = (option) =>
+  Platform.OS === 'web' && new URLSearchParams(window.location.search).get(option);
