@@ -32,6 +32,12 @@ export function sourcesFor({ companyId, memberId }) {
     shifts: (from, to, branchId) =>
       many('shifts', [branchId && ['branch_id', '==', branchId], ...dated(from, to)]),
 
+    shiftsEndingAfter: (instant, dates) =>
+      many('shifts', [
+        ['date', 'in', dates],
+        ['end', '>', instant],
+      ]),
+
     ownLeave: () => many('leaveRequests', [of(memberId)], { orderBy: NEWEST_FIRST, keep: true }),
     decidedLeave: (id) =>
       many('leaveRequests', [of(id), ['decided_at', '>', 0]], { orderBy: ['decided_at', 'desc'] }),

@@ -71,8 +71,9 @@ function writePresence(txn, ref, stored, presence) {
 }
 
 function writeMonth(txn, { company, now }, { ref, memberId, month, stored, before }, after) {
+  if (!stored && after === EMPTY_TIMESHEET) return;
   const packed = packTimesheet(after);
-  if (isEqual(packed, pick(stored ?? packTimesheet(before), Object.keys(packed)))) return;
+  if (stored && isEqual(packed, pick(stored, Object.keys(packed)))) return;
   if (after.sessions.length > MOST_SESSIONS) refuse('too-many-sessions');
 
   // A month also holds a few of its neighbours' records, which are not its to lock.

@@ -2,6 +2,7 @@ import { plusDays } from '@tallydoor/functions/domain/calendar';
 import { liveStatus } from '@tallydoor/functions/domain/hours/liveStatus';
 import { isInForce } from '@tallydoor/functions/domain/leaveBalance';
 import { AWAY } from '@tallydoor/functions/domain/presence';
+import { instantAt } from '@tallydoor/functions/domain/time';
 import { countBy, groupBy, sortBy } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { combineLive, mapLive } from '../../utils/live';
@@ -24,12 +25,16 @@ export function useBoard() {
   const now = useNow();
   const today = useToday();
   const yesterday = plusDays(today, -1);
+  const midnight = useMemo(
+    () => instantAt(today, '00:00', company.timezone),
+    [today, company.timezone],
+  );
   const [only, setOnly] = useState(null);
 
   const parts = combineLive({
     people: useActiveMembers(),
     presence: useByMember(sources.all('presence')),
-    shifts: useByMember(sources.shifts(yesterday, today)),
+    shifts: useByMember(sources.shiftsEndingAfter(midnight, [yesterday, today])),
     leave: useByMember(sources.approvedLeave(yesterday, today)),
   });
   const everyone = mapLive(parts, ({ people, presence, shifts, leave }) =>

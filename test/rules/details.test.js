@@ -50,6 +50,7 @@ test('every source of the app is open to those who watch it, and a manager’s t
     ['pending', 'corrections'],
 
     ['shifts', day, day, company.branch.id],
+    ['shiftsEndingAfter', 0, [day]],
     ['tickets'],
   ];
   const sourcesOf = (caller) => sourcesFor({ companyId: company.id, memberId: caller.id });

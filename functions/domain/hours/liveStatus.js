@@ -7,7 +7,7 @@ import { dayLeaveOn, endOfHourlyLeave } from './leaveCover.js';
 
 /**
  * A member's line on the live board: the first of working, leave, late, absent and off that holds.
- * `shifts` and `leave` are those of yesterday and today, in time order.
+ * `shifts` and `leave` are those that reach into today, in time order.
  */
 export function liveStatus({ open, auto_close_at, recent }, { shifts, leave }, { now, company }) {
   const sessions = open ? [...recent, open] : recent;

@@ -86,6 +86,8 @@ export async function openDevice(browser, faults, options) {
       const [download] = await Promise.all([page.waitForEvent('download'), device.tap(button)]);
       return readFileSync(await download.path());
     },
+    /** The dev push channel stores a new token at each page load, which a long walk can do without. */
+    blockOwnWrites: () => page.route(/documents:commit/, (route) => route.fulfill({ json: {} })),
     picture: async (name) => faults.push(...(await inspectScreen(page, name))),
     photographCode: () => page.getByRole('img', { name: 'QR code' }).screenshot(),
     holdUp: (png) =>

@@ -1,10 +1,13 @@
+// Keep this file last. The emulator goes on serving the listeners of closed pages, and the hundreds
+// of pages here slow every later write.
+import { MINUTE } from '@tallydoor/functions/domain/time.js';
 import { kebabCase, mapValues } from 'es-toolkit';
 import { DESTINATIONS } from '../../constants/destinations.js';
 import { signIn } from '../../dev/sample/actors.js';
 import { PASSWORD, STAFF_EMAIL } from '../../dev/sample/logins.js';
 import { seedSampleCompany } from '../../dev/sample/seed.js';
 import { screenVisits } from '../support/screenVisits.js';
-import { adapters, contentsOf } from '../support/server.js';
+import { adapters, contentsOf, newCompany } from '../support/server.js';
 import { DESK } from './support/browser.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -20,6 +23,7 @@ const LOOKS = {
 async function walk(open, look, [who, person], visits) {
   const device = await open(null, { ...LOOKS[look], reducedMotion: 'reduce' });
   const { page } = device;
+  await device.blockOwnWrites();
   if (person) {
     await page.locator('[autocomplete=email]').fill(person.email);
     await page.locator('[type=password]').fill(PASSWORD);
@@ -39,37 +43,8 @@ async function walk(open, look, [who, person], visits) {
     }
     await device.picture(`${look}/${who}-${name}`);
   }
+  await device.context.close();
 }
-
-for (const look of Object.keys(LOOKS)) {
-  test(`every screen of the sample company is accessible: ${look}`, async ({ open }) => {
-    test.slow();
-    const company = await seedSampleCompany(adapters, 'Asia/Dubai');
-    await company.manager.must('calculatePayroll', { month: '2026-05' });
-    const people = {
-      nobody: null,
-      staff: await signIn(adapters, STAFF_EMAIL),
-      manager: company.manager,
-    };
-    const visits = {
-      nobody: { SignIn: {}, SignUp: {}, AcceptInvitation: {}, ForgotPassword: {}, Pair: {} },
-      ...screenVisits(await contentsOf(company), people.staff.id),
-    };
-    await Promise.all(
-      Object.entries(people).map((entry) => walk(open, look, entry, visits[entry[0]])),
-    );
-  });
-}
-
-test('every destination of an empty company is accessible', async ({ company, open }) => {
-  test.slow();
-  const visits = mapValues(DESTINATIONS, () => ({}));
-  await Promise.all(
-    ['phone-light-en', 'desk-light-tr'].map((look) =>
-      walk(open, look, ['empty', company.manager], visits),
-    ),
-  );
-});
 
 test('the kiosk fits a tablet either way up, and a phone', async ({ kiosk }) => {
   for (const [width, height, colorScheme] of [
@@ -87,5 +62,27 @@ test('the kiosk fits a tablet either way up, and a phone', async ({ kiosk }) => 
       await expect(part).toBeInViewport({ ratio: 1 });
     }
     await kiosk.picture(`kiosk-${width}`);
+  }
+});
+
+test('every screen is accessible, full and empty, in each look', async ({ open }) => {
+  test.setTimeout(30 * MINUTE);
+  const company = await seedSampleCompany(adapters, 'Asia/Dubai');
+  await company.manager.must('calculatePayroll', { month: '2026-05' });
+  const people = {
+    nobody: null,
+    staff: await signIn(adapters, STAFF_EMAIL),
+    manager: company.manager,
+    empty: (await newCompany()).manager,
+  };
+  const visits = {
+    nobody: { SignIn: {}, SignUp: {}, AcceptInvitation: {}, ForgotPassword: {}, Pair: {} },
+    empty: mapValues(DESTINATIONS, () => ({})),
+    ...screenVisits(await contentsOf(company), people.staff.id),
+  };
+  for (const look of Object.keys(LOOKS)) {
+    await Promise.all(
+      Object.entries(people).map((entry) => walk(open, look, entry, visits[entry[0]])),
+    );
   }
 });
