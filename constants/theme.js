@@ -4,7 +4,15 @@ export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, section: 24, page: 
 
 export const CORNER = { chip: 8, tile: 12, field: 16, panel: 20, sheet: 24, round: 999 };
 
-export const SIZE = { touch: 44, row: 60, field: 56, column: 640, table: 1200, desk: 960 };
+export const SIZE = {
+  touch: 44,
+  row: 60,
+  field: 56,
+  cramped: 280,
+  column: 640,
+  table: 1200,
+  desk: 960,
+};
 
 const type = (fontSize, lineHeight, fontWeight) => ({ fontSize, lineHeight, fontWeight });
 

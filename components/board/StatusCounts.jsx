@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { CORNER, SPACE } from '../../constants/theme';
 import { useLook, useWords } from '../../hooks/common';
 import { BOARD_STATUSES, statusPill } from '../../utils/statusLooks';
@@ -9,7 +10,7 @@ function StatusCount({ status, count, isChosen, onPress }) {
   const { label, tone } = statusPill(t, status);
   const tile = {
     flexGrow: 1,
-    flexBasis: 56,
+    flexBasis: 56 * useWindowDimensions().fontScale,
     alignItems: 'center',
     paddingVertical: SPACE.sm,
     borderRadius: CORNER.tile,

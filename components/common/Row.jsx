@@ -1,20 +1,38 @@
 import { SIZE, SPACE } from '../../constants/theme';
+import { useIsCramped } from '../../hooks/common';
 import { Icon, IconTile } from './Icon';
 import { Monogram } from './Monogram';
-import { Pills } from './Pill';
+import { Pill, Pills } from './Pill';
 import { Inline, Stack } from './Stack';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-/** Leads with an `icon` or a `person`'s initials, and ends with a `value` or any `trailing` part. */
-export function Row({ icon, tone, person, title, detail, pills, value, trailing, ...press }) {
+/** Leads with an `icon` or a `person`'s initials. Ends with a `value`, `status` or `trailing` part. */
+export function Row({
+  icon,
+  tone,
+  person,
+  title,
+  detail,
+  pills = [],
+  value,
+  status,
+  trailing,
+  ...press
+}) {
+  const isCramped = useIsCramped();
+  const amount = value != null && (
+    <Text type="label" style={!isCramped && { maxWidth: '50%', textAlign: 'right' }}>
+      {value}
+    </Text>
+  );
   const content = (
     <Inline
       gap="md"
       style={{ minHeight: SIZE.row, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md }}
     >
-      {icon && <IconTile name={icon} tone={tone} />}
-      {person && <Monogram name={person} />}
+      {icon && !isCramped && <IconTile name={icon} tone={tone} />}
+      {person && !isCramped && <Monogram name={person} />}
       <Stack grow gap="xs">
         <Stack>
           <Text type="label">{title}</Text>
@@ -24,15 +42,15 @@ export function Row({ icon, tone, person, title, detail, pills, value, trailing,
             </Text>
           )}
         </Stack>
-        <Pills pills={pills} />
+        {isCramped && amount}
+        <Pills pills={[isCramped && status, ...pills]} />
       </Stack>
-      {value != null && (
-        <Text type="label" align="right" style={{ maxWidth: '50%' }}>
-          {value}
-        </Text>
-      )}
+      {!isCramped && amount}
+      {!isCramped && status && <Pill {...status} />}
       {trailing}
-      {press.onPress && !trailing && <Icon name="chevron-forward" size={16} color="muted" />}
+      {press.onPress && !trailing && !status && (
+        <Icon name="chevron-forward" size={16} color="muted" />
+      )}
     </Inline>
   );
   return press.onPress ? <Tappable {...press}>{content}</Tappable> : content;

@@ -1,6 +1,5 @@
-import { useWindowDimensions } from 'react-native';
 import { SPACE } from '../../constants/theme';
-import { useGo, useWords } from '../../hooks/common';
+import { useGo, useIsCramped, useWords } from '../../hooks/common';
 import { Counted } from './Counted';
 import { IconTile } from './Icon';
 import { Inline } from './Stack';
@@ -11,7 +10,7 @@ import { Text } from './Text';
 export function TileMenu({ menu, counts = {} }) {
   const { t } = useWords();
   const go = useGo();
-  const width = useWindowDimensions().fontScale > 1.3 ? '50%' : '25%';
+  const width = useIsCramped() ? '50%' : '25%';
   return (
     <Inline
       wrap

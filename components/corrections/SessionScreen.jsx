@@ -1,3 +1,4 @@
+import { daysBetween, isDate, plusDays } from '@tallydoor/functions/domain/calendar';
 import { useGo, useWords } from '../../hooks/common';
 import { useSessionDraft, useSessionForm } from '../../hooks/staff/useSessionForm';
 import { Button, Panel } from '../common';
@@ -9,16 +10,27 @@ function SessionForm({ draft, isRequest }) {
   const go = useGo();
   const form = useSessionForm(draft, { isRequest });
   const { id } = draft.session;
-  const moment = (side) => (
+  const { in_date: from, out_date: to } = form.values;
+
+  function moveToDate(date) {
+    form.set('in_date', date);
+    if ([from, to, date].every(isDate)) form.set('out_date', plusDays(date, daysBetween(from, to)));
+  }
+
+  const moment = (side, dateProps) => (
     <FieldPair>
-      <DateField label={t(`corrections.${side}_date`)} {...form.field(`${side}_date`)} />
+      <DateField
+        label={t(`corrections.${side}_date`)}
+        {...form.field(`${side}_date`)}
+        {...dateProps}
+      />
       <ClockField label={t(`corrections.${side}_time`)} {...form.field(`${side}_time`)} />
     </FieldPair>
   );
   return (
     <>
       <Panel>
-        {moment('in')}
+        {moment('in', { onChange: moveToDate })}
         {moment('out')}
         <BranchField {...form.field('branch_id')} />
         <ReasonField

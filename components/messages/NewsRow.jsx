@@ -1,5 +1,5 @@
 import { useWords } from '../../hooks/common';
-import { Pill, Row } from '../common';
+import { Row } from '../common';
 
 export function NewsRow({ isUnread, ...row }) {
   const { t } = useWords();
@@ -8,7 +8,7 @@ export function NewsRow({ isUnread, ...row }) {
       {...row}
       {...(isUnread && {
         tone: 'accent',
-        trailing: <Pill tone="accent" label={t('messages.new')} />,
+        status: { tone: 'accent', label: t('messages.new') },
       })}
     />
   );

@@ -23,12 +23,7 @@ export function PlanBlock({ type, title, detail, narrow, context, onPress }) {
     >
       <Icon name={icon} color={tone} size={narrow ? 14 : 20} />
       <Stack grow={!narrow} align={narrow ? 'center' : 'stretch'}>
-        <Text
-          type={narrow ? 'tiny' : 'label'}
-          color={tone}
-          align={narrow ? 'center' : 'left'}
-          maxFontSizeMultiplier={narrow ? 1.2 : undefined}
-        >
+        <Text type={narrow ? 'tiny' : 'label'} color={tone} align={narrow ? 'center' : 'left'}>
           {title}
         </Text>
         {Boolean(detail) && (

@@ -1,6 +1,13 @@
 import { round, sum, sumBy } from 'es-toolkit';
 import { CORNER, SPACE } from '../../constants/theme';
-import { useGo, useIsDesk, useLook, useTimesheet, useWords } from '../../hooks/common';
+import {
+  useGo,
+  useIsCramped,
+  useIsDesk,
+  useLook,
+  useTimesheet,
+  useWords,
+} from '../../hooks/common';
 import { dotted } from '../../utils/formats';
 import { DayBlocks } from '../calendar/DayBlocks';
 import { DayLabel } from '../calendar/DayLabel';
@@ -9,6 +16,7 @@ import { Icon, Inline, Stack, Tappable, Text } from '../common';
 /** A lead and seven days: side by side at a desk, and one above the other on a phone. */
 function GridRow({ lead, dates, renderDay, roles: [leadRole, dayRole], style }) {
   const isDesk = useIsDesk();
+  const isCramped = useIsCramped();
   const gap = isDesk ? SPACE.xs : 2;
   return (
     <Inline
@@ -26,7 +34,8 @@ function GridRow({ lead, dates, renderDay, roles: [leadRole, dayRole], style }) 
         {lead}
       </Inline>
       {dates.map((date) => (
-        <Stack key={date} role={dayRole} grow style={{ gap }}>
+        <Stack key={date} role={dayRole} grow style={[{ gap }, isCramped && { minWidth: '48%' }]}>
+          {isCramped && <DayLabel withWeekday date={date} />}
           {renderDay(date)}
         </Stack>
       ))}
@@ -53,7 +62,7 @@ export function RotaHeading({ dates, planned }) {
   return (
     <GridRow
       roles={['columnheader', 'columnheader']}
-      dates={dates}
+      dates={useIsCramped() ? [] : dates}
       lead={<Lead title={t('stats.planned')} minutes={sum(Object.values(planned))} />}
       renderDay={(date) => (
         <>

@@ -1,4 +1,4 @@
-import { useMembership, useWords } from '../../hooks/common';
+import { useIsCramped, useMembership, useWords } from '../../hooks/common';
 import { memberPills } from '../../utils/memberPills';
 import { Inline, Monogram, Panel, Pills, Stack, Text } from '../common';
 
@@ -12,7 +12,7 @@ export function PersonPanel({ member }) {
   return (
     <Panel>
       <Inline gap="md" align="flex-start">
-        <Monogram large name={member.name} />
+        {!useIsCramped() && <Monogram large name={member.name} />}
         <Stack grow gap="xs">
           <Text type="heading">{member.name}</Text>
           <Text type="detail" color="muted">

@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '@tallydoor/functions/domain/time';
 import { Divider } from 'react-native-paper';
-import { useNow, useWords } from '../../hooks/common';
+import { useIsCramped, useNow, useWords } from '../../hooks/common';
 import { stopwatch } from '../../utils/formats';
 import { statusPill } from '../../utils/statusLooks';
 import { Figures, Inline, Panel, Pill, Stack, Text } from '../common';
@@ -10,7 +10,7 @@ function Timer({ closedMinutes, open }) {
   const now = useNow(open ? SECOND : MINUTE);
   const running = open ? Math.max(0, now - open.check_in) : 0;
   return (
-    <Text type="timer" role="timer" maxFontSizeMultiplier={1.3}>
+    <Text type={useIsCramped() ? 'title' : 'timer'} role="timer">
       {stopwatch(closedMinutes * MINUTE + running)}
     </Text>
   );

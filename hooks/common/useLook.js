@@ -6,3 +6,9 @@ import { SIZE } from '../../constants/theme';
 export const useLook = () => useTheme().look;
 
 export const useIsDesk = () => useWindowDimensions().width >= SIZE.desk;
+
+/** Whether text is so large, by the system's setting or a browser's zoom, that parts must stack. */
+export function useIsCramped() {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < SIZE.cramped;
+}

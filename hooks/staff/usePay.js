@@ -3,6 +3,8 @@ import { payStatement } from '@tallydoor/functions/domain/pay/statement';
 import { combineLive, mapLive } from '../../utils/live';
 import { useLive, useMembership, useMonth, useNow, useSubject, useTimesheet } from '../common';
 
+const NOTHING_PAID = { totals: { gross: '0.00' }, lines: [] };
+
 /** A locked month's statement is its stored row. Any other is worked out here, by the same rules. */
 export function usePay() {
   const { company, sources } = useMembership();
@@ -19,14 +21,14 @@ export function usePay() {
     adjustments: useLive(sources.payAdjustments(subject.id, month)),
   });
   const live = isLocked
-    ? mapLive(
-        row,
-        (stored) =>
-          stored && {
-            totals: JSON.parse(stored.summary),
-            lines: JSON.parse(stored.lines),
-            currency: stored.currency,
-          },
+    ? mapLive(row, (stored) =>
+        stored
+          ? {
+              totals: JSON.parse(stored.summary),
+              lines: JSON.parse(stored.lines),
+              currency: stored.currency,
+            }
+          : NOTHING_PAID,
       )
     : mapLive(
         records,

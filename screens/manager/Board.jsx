@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import { memo } from 'react';
 import { StatusCounts } from '../../components/board/StatusCounts';
-import { Pill, Pills, Row } from '../../components/common';
+import { Pills, Row } from '../../components/common';
 import { PeopleFilter } from '../../components/fields';
 import { PeopleTableScreen } from '../../components/layout';
 import { useGo, useWords } from '../../hooks/common';
@@ -43,7 +43,7 @@ const BoardRow = memo(function BoardRow({ row }) {
       title={name}
       detail={dotted(format.branch(row.branch_id), time)}
       pills={[latePill(late, words)]}
-      trailing={<Pill {...statusPill(t, status)} />}
+      status={statusPill(t, status)}
       onPress={() => go.to(...linkOf(row))}
     />
   );

@@ -1,4 +1,4 @@
-import { Pill, Row } from '../../components/common';
+import { Row } from '../../components/common';
 import { ListScreen } from '../../components/layout';
 import { useGo, useWords } from '../../hooks/common';
 import { useKiosks } from '../../hooks/manager/useKiosks';
@@ -22,7 +22,7 @@ export function Kiosks() {
             format.branch(branchId),
             seen && t('kiosk.lastSeen', { when: format.moment(seen) }),
           )}
-          trailing={<Pill {...statusPill(t, status)} />}
+          status={statusPill(t, status)}
           onPress={revoked ? undefined : () => go.to('KioskEdit', { id })}
         />
       )}

@@ -5,13 +5,13 @@ import { Callout, MonthPager, Segments, Sheet, WeekPager } from '../../component
 import { Screen } from '../../components/layout';
 import { planRows } from '../../components/shifts/PlanRows';
 import { SPACE } from '../../constants/theme';
-import { useWords } from '../../hooks/common';
+import { useIsCramped, useWords } from '../../hooks/common';
 import { useCalendar } from '../../hooks/staff/useCalendar';
 import { planOn } from '../../utils/planWords';
 
 function Plan({ timesheet, calendar: { dates, unit, openDate, setOpenDate } }) {
   const { t, format } = useWords();
-  const Days = unit.value === 'week' ? WeekList : MonthGrid;
+  const Days = useIsCramped() || unit.value === 'week' ? WeekList : MonthGrid;
   const { shifts, leave } = timesheet;
   const toWork = { leave, shifts: shifts.filter((shift) => !isWhollyCovered(shift, leave)) };
   return (

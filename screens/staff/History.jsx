@@ -1,7 +1,7 @@
 import { isAbsent } from '@tallydoor/functions/domain/hours/days';
 import { isOpen } from '@tallydoor/functions/domain/spans';
 import { groupBy } from 'es-toolkit';
-import { MessagePanel, MonthPager, Pill, Row, RowPanel } from '../../components/common';
+import { MessagePanel, MonthPager, Row, RowPanel } from '../../components/common';
 import { ScanRows } from '../../components/history/ScanRows';
 import { Screen } from '../../components/layout';
 import { useGo, useNow, useWords } from '../../hooks/common';
@@ -17,7 +17,7 @@ function DayCard({ date, day, sessions, member }) {
       <Row
         title={format.date(date, 'long')}
         value={sessions.every(isOpen) ? undefined : format.duration(day.worked)}
-        trailing={sessions.length === 0 && <Pill {...statusPill(t, 'absent')} />}
+        status={sessions.length === 0 && statusPill(t, 'absent')}
         onPress={() => go.to('Day', { date, member: member.id })}
       />
       {sessions.map((session) => (

@@ -1,5 +1,5 @@
 import { FilesPanel } from '../../components/attachments/FileRow';
-import { Button, Panel, Pill, Row, RowPanel, Stack, Text, useTint } from '../../components/common';
+import { Button, Panel, Row, RowPanel, Stack, Text, useTint } from '../../components/common';
 import { Submit, TextField } from '../../components/fields';
 import { Loaded, RecordScreen } from '../../components/layout';
 import { useMembership, useWords } from '../../hooks/common';
@@ -37,7 +37,7 @@ function Thread({ ticket }) {
           tone="accent"
           title={ticket.subject}
           detail={ticket.member_name}
-          trailing={<Pill {...statusPill(t, ticket.status)} />}
+          status={statusPill(t, ticket.status)}
         />
       </RowPanel>
       <Loaded live={messages}>
