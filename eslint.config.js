@@ -24,6 +24,7 @@ export default defineConfig([
   {
     languageOptions: { ecmaVersion: 'latest' },
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: ['error', 'always', { null: 'ignore' }],
       'no-console': 'error',
       'no-shadow': 'error',

@@ -4,8 +4,9 @@ import * as Notifications from 'expo-notifications';
 
 export const createPushChannel = ({ hasGateway }) => ({
   async register() {
-    if (!hasGateway || (await Notifications.getPermissionsAsync()).status !== 'granted')
+    if (!hasGateway || (await Notifications.getPermissionsAsync()).status !== 'granted') {
       return null;
+    }
     const { type, data } = await Notifications.getDevicePushTokenAsync();
     return `${type}:${data}`;
   },

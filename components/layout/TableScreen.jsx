@@ -65,8 +65,9 @@ const PersonRow = memo(function PersonRow({ row, columns, link }) {
 export function Table({ rows, heading, renderRow }) {
   const { t } = useWords();
   const { name } = useRoute();
-  if (rows.length === 0)
+  if (rows.length === 0) {
     return <MessagePanel icon="search" {...t('common.noMatch', { returnObjects: true })} />;
+  }
   return (
     <Panel
       role="table"
@@ -103,8 +104,9 @@ export function FullHeightScreen({ controls, children, ...frame }) {
 /** People as a table of `columns` at a desk, and as a list of `renderRow`s on a phone. */
 export function PeopleTableScreen({ columns, linkOf, renderRow, empty, ...screen }) {
   const { t } = useWords();
-  if (!useIsDesk())
+  if (!useIsDesk()) {
     return <ListScreen {...screen} empty={empty} isFiltered={!empty} renderRow={renderRow} />;
+  }
 
   const heading = (
     <View role="row" style={[ROW, { minHeight: SIZE.touch }]}>

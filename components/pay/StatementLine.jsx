@@ -25,8 +25,9 @@ const isByTheHour = ({ kind }) => ['regular', 'paid_leave', 'overtime'].includes
 function sumWords(line, day, money, { t, format }) {
   const rate = money(day.rate);
   if (line.kind === 'salary') return t('pay.sums.salary', { rate, days: day.per });
-  if (!isByTheHour(line))
+  if (!isByTheHour(line)) {
     return t('pay.sums.deduction', { rate, share: format.days(lostShareOf(day)) });
+  }
   const product = [
     format.duration(day.quantity),
     rate,

@@ -5,7 +5,7 @@ import { breakWords, leaveWhen } from '../../utils/planWords';
 import { planLook } from '../../utils/statusLooks';
 import { Row } from '../common';
 
-export function ShiftRow({ shift, ...row }) {
+function ShiftRow({ shift }) {
   const words = useWords();
   const { t, format } = words;
   return (
@@ -19,12 +19,11 @@ export function ShiftRow({ shift, ...row }) {
         breakWords(shift, words),
       )}
       value={format.duration(netMinutes(shift))}
-      {...row}
     />
   );
 }
 
-export function LeaveRow({ leave }) {
+function LeaveRow({ leave }) {
   return (
     <Row {...planLook('leave')} title={leave.type_name} detail={leaveWhen(leave, useWords())} />
   );

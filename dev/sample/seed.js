@@ -68,11 +68,13 @@ export async function seedSampleCompany(
       kiosk: await company.addKiosk({ label: 'Back door', branch_id: oldTown.id }),
     },
   };
-  for (const [id, template] of Object.entries(TEMPLATES))
+  for (const [id, template] of Object.entries(TEMPLATES)) {
     await company.add('saveTemplate', { id, ...template });
+  }
   const staff = [];
-  for (const person of PEOPLE)
+  for (const person of PEOPLE) {
     staff.push(await hireWithRota(story, person, places[person.branch].branch));
+  }
 
   await seedLeave(story, staff);
   await Promise.all(

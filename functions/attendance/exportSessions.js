@@ -46,8 +46,9 @@ export const exportSessions = {
       const lines = linesOf(member, timesheets.splice(0, months.length), context);
       people.push({ name: member.name, lines });
       characters += lines.length;
-      if (characters > CHARACTERS_PER_PAGE || people.length === size)
+      if (characters > CHARACTERS_PER_PAGE || people.length === size) {
         return { people, total, after: member.id };
+      }
     }
     return { people, total, after: null };
   },

@@ -24,8 +24,9 @@ export const decisionBy = ({ caller, now }, { decision, note = null }) => ({
 /** Gives the request, or null if this very decision is already made. Of two, the second is told. */
 export async function readUndecided(txn, context, ref) {
   const request = await txn.readExisting(ref);
-  if (request.decided_by === context.caller.id && request.status === context.input.decision)
+  if (request.decided_by === context.caller.id && request.status === context.input.decision) {
     return null;
+  }
   if (request.status === 'cancelled') refuse('request-cancelled');
   if (request.status !== 'pending') refuse('already-decided', { name: request.decided_by_name });
   await requireImpartial(txn, context, request.member_id);

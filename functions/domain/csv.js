@@ -12,7 +12,7 @@ export const csvLines = (rows) =>
 export const csvStart = (columns) => BYTE_ORDER_MARK + csvLines([columns]);
 
 /** Up to four decimals, so that a month's column still adds up to the minute. */
-export const decimalHours = (minutes) => (minutes / 60).toFixed(4).replace(/0{1,2}$/, '');
+const decimalHours = (minutes) => (minutes / 60).toFixed(4).replace(/0{1,2}$/, '');
 
 export const SESSION_COLUMNS = [
   'member',

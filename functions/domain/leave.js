@@ -58,8 +58,9 @@ export function leaveDays(period, plan, ticks = []) {
     .filter(([date]) => isEmployedOn(member, date))
     .map(([date, taken]) => {
       const { counted = taken > 0 } = ticks.find((tick) => tick.date === date) ?? {};
-      if (!counted || taken > 0)
+      if (!counted || taken > 0) {
         return { date, expected: expectedOn(date), taken: counted ? taken : 0 };
+      }
       const expected = expectedOn(date) || member.usual_week.minutes;
       return { date, expected, taken: isHourly(period) ? minutesOf(period) : expected };
     });

@@ -3,7 +3,7 @@
 import { mapValues } from 'es-toolkit';
 import { EMPTY_TIMESHEET } from './timesheet.js';
 
-export const TIMESHEET_FORMAT = 1;
+const TIMESHEET_FORMAT = 1;
 
 export const timesheetId = (memberId, month) => `${memberId}_${month}`;
 

@@ -10,8 +10,9 @@ async function otherManagers(txn, { caller, docs }) {
 }
 
 export async function notifyManagers(txn, context, kind, values) {
-  for (const manager of await otherManagers(txn, context))
+  for (const manager of await otherManagers(txn, context)) {
     notify(txn, context, manager, kind, values);
+  }
 }
 
 /** Only a sole manager decides for themselves. */

@@ -1,10 +1,8 @@
-import { groupBy, isEqual, pick, pickBy, union, uniq } from 'es-toolkit';
+import { groupBy, isEqual, pick, union, uniq } from 'es-toolkit';
 import { monthOf } from '../domain/calendar.js';
 import { closeForgotten } from '../domain/hours/autoClose.js';
 import { requireUnlocked } from '../domain/locks.js';
-import { AWAY, presenceAfter } from '../domain/presence.js';
 import { refuse } from '../domain/refusal.js';
-import { REMINDER_LEAD } from '../domain/shifts.js';
 import { dateAt, DAY } from '../domain/time.js';
 import {
   calculate,
@@ -14,6 +12,7 @@ import {
   withinMonth,
 } from '../domain/timesheet.js';
 import { packTimesheet, timesheetId, unpackTimesheet } from '../domain/timesheetFormat.js';
+import { writeCopies } from './writeCopies.js';
 
 // How far a record can bear on another, in any time zone: a 24-hour shift and what joins it.
 const REACH = 3 * DAY;
@@ -42,34 +41,6 @@ export const timesheetReads = (docs, { memberId, around }) => [
   ...monthsAround(around).map((month) => timesheetRef(docs, memberId, month)),
 ];
 
-/** When the jobs should look at a shift. Each job clears its own field. */
-const jobTimes = (now) => (shift, earlier) => ({
-  ...(!earlier && { remind_at: shift.start > now ? shift.start - REMINDER_LEAD : null }),
-  absence_check_at: shift.end > now ? shift.end : null,
-});
-
-const toReview = ({ sessions }) => sessions.filter((session) => session.needs_review);
-
-function writeRecords(txn, collection, memberId, before, after, extrasOf) {
-  const earlier = new Map(before.map((record) => [record.id, record]));
-  for (const record of after) {
-    const old = earlier.get(record.id);
-    if (!old) {
-      txn.set(collection.doc(record.id), { ...record, ...extrasOf?.(record), member_id: memberId });
-    } else if (!isEqual(old, record)) {
-      const changes = pickBy(record, (value, field) => !isEqual(value, old[field]));
-      txn.patch(collection.doc(record.id), { ...changes, ...extrasOf?.(record, old) });
-    }
-    earlier.delete(record.id);
-  }
-  for (const id of earlier.keys()) txn.delete(collection.doc(id));
-}
-
-function writePresence(txn, ref, stored, presence) {
-  if (!isEqual(presence, pick({ ...AWAY, ...stored }, Object.keys(presence))))
-    txn.patch(ref, presence);
-}
-
 function writeMonth(txn, { company, now }, { ref, memberId, month, stored, before }, after) {
   if (!stored && after === EMPTY_TIMESHEET) return;
   const packed = packTimesheet(after);
@@ -77,8 +48,9 @@ function writeMonth(txn, { company, now }, { ref, memberId, month, stored, befor
   if (after.sessions.length > MOST_SESSIONS) refuse('too-many-sessions');
 
   // A month also holds a few of its neighbours' records, which are not its to lock.
-  if (!isEqual(withinMonth(before, month), withinMonth(after, month)))
+  if (!isEqual(withinMonth(before, month), withinMonth(after, month))) {
     requireUnlocked(company, [month], now);
+  }
   txn.set(ref, { ...packed, member_id: memberId, month });
 }
 
@@ -109,17 +81,10 @@ export async function changeTimesheet(txn, { docs, now }, { memberId, around }, 
       if (reached.length > 0) return applyTo(union(months, reached));
     }
 
-    for (const one of loaded)
+    for (const one of loaded) {
       writeMonth(txn, { company, now }, one, byMonth[one.month] ?? EMPTY_TIMESHEET);
-    writeRecords(txn, docs.sessions, memberId, before.sessions, after.sessions);
-    writeRecords(txn, docs.reviews, memberId, toReview(before), toReview(after));
-    writeRecords(txn, docs.shifts, memberId, before.shifts, after.shifts, jobTimes(now));
-    writePresence(
-      txn,
-      docs.presence.doc(memberId),
-      presence,
-      presenceAfter(presence, before, after, now),
-    );
+    }
+    writeCopies(txn, { docs, now }, { memberId, presence }, before, after);
     return after;
   }
 

@@ -11,8 +11,9 @@ function useLeaveQuestion(hasUnsavedWork) {
   const confirm = useConfirm();
   const navigation = useNavigation();
   usePreventRemove(hasUnsavedWork, async ({ data }) => {
-    if (await confirm(t('common.discard', { returnObjects: true })))
+    if (await confirm(t('common.discard', { returnObjects: true }))) {
       navigation.dispatch(data.action);
+    }
   });
 }
 

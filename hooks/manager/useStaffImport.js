@@ -30,10 +30,11 @@ export function useInvitations() {
     }));
     const [sent, failed] = partition(results, (result) => result === 'sent');
     if (failed.length === 0) showToast('success', t('staffImport.invited', { count: sent.length }));
-    else
+    else {
       showToast('warning', t('staffImport.notInvited', { count: failed.length }), {
         message: t(`refusals.${failed[0]}`),
       });
+    }
   });
   return { ...action, progress: batches.progress };
 }

@@ -35,8 +35,9 @@ function usePushToken(permission) {
   const [token, setToken] = useState(undefined);
   const store = useEffectEvent((fresh) => {
     setToken(fresh);
-    if (fresh !== undefined && fresh !== me.push_token)
+    if (fresh !== undefined && fresh !== me.push_token) {
       backend.write(sources.member(me.id), { push_token: fresh });
+    }
   });
   useEffect(() => {
     if (isOnline) push.register().then((fresh) => store(fresh), reportError);

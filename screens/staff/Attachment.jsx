@@ -12,8 +12,9 @@ function PhotoPreview({ file }) {
   const { height } = useWindowDimensions();
   // Most browsers cannot draw an iPhone's HEIC.
   const [isUnreadable, setIsUnreadable] = useState(false);
-  if (isUnreadable)
+  if (isUnreadable) {
     return <MessagePanel icon="image" title={file.name} message={t('files.openElsewhere')} />;
+  }
   return (
     <Image
       aria-label={file.name}

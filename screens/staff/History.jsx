@@ -32,8 +32,9 @@ function Days({ sessions, days, member }) {
   const now = useNow();
   const byDate = groupBy(sessions, (session) => session.date);
   const dates = Object.keys(days).filter((date) => byDate[date] || isAbsent(days[date], now));
-  if (dates.length === 0)
+  if (dates.length === 0) {
     return <MessagePanel icon="time" {...t('history.empty', { returnObjects: true })} />;
+  }
   return dates
     .sort()
     .reverse()

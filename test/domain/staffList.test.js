@@ -106,8 +106,9 @@ test('dates are read in their usual spellings, and impossible ones are not', asy
     '03.16.2026',
     '2026',
     'March 2026',
-  ))
+  )) {
     expect(problem).toContain('is not a date');
+  }
 });
 
 test('a mark before three digits is read only when the file shows what it means', async () => {
@@ -116,8 +117,9 @@ test('a mark before three digits is read only when the file shows what it means'
     31250, 1200000, 1250, 1250.5,
   ]);
   expect((await readColumn('base_salary', '31.250'))[0]).toContain('decimals or for thousands');
-  for (const problem of await readColumn('base_salary', '-5', '12k', '1 2', '1.2.3'))
+  for (const problem of await readColumn('base_salary', '-5', '12k', '1 2', '1.2.3')) {
     expect(problem).toContain('is not an amount');
+  }
 });
 
 test('a problem names the line of the file, also after a cell of several lines', async () => {

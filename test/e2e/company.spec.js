@@ -24,8 +24,9 @@ test('200 people are imported from a file, and a second import dates a pay chang
   }
 
   await chooseAndMatch(file(...lines, 'No Address;;Harbour;1'));
-  for (const text of ['Line 203', 'The e-mail address is missing.', 'Add 1 new branch'])
+  for (const text of ['Line 203', 'The e-mail address is missing.', 'Add 1 new branch']) {
     await desk.sees(text);
+  }
   await desk.picture('ImportPreview');
   await desk.tap('Import 200 people');
   await desk.sees('200 added, 0 updated, 0 unchanged');

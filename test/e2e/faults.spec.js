@@ -19,8 +19,9 @@ for (const minutes of [-15, 15]) {
     await phone.page.reload();
     await kiosk.sees('23:50');
     await phone.scan(photograph);
-    for (const text of ['Harbour · since 23:50', 'Wednesday 10 June', /^00:00:\d\d$/])
+    for (const text of ['Harbour · since 23:50', 'Wednesday 10 June', /^00:00:\d\d$/]) {
       await phone.sees(text);
+    }
   });
 }
 

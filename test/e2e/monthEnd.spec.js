@@ -138,8 +138,9 @@ test('a manager checks someone in from the board, and an adjustment outdates the
   await desk.sees('Check out now');
 
   moveClockTo('2026-06-10 10:00');
-  for (const name of ['Payroll', 'Calculate payroll', 'Sam Staff', 'Add an adjustment'])
+  for (const name of ['Payroll', 'Calculate payroll', 'Sam Staff', 'Add an adjustment']) {
     await desk.tap(name);
+  }
   await desk.fill({ Amount: '-12,50', Reason: 'Advance' });
   await desk.tap('Save');
   await desk.sees('Advance');

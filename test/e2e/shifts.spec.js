@@ -113,8 +113,9 @@ test('the board turns Late and Absent as time passes, with no write', async ({ c
   await phone.page.goto('/board');
 
   const expectStatuses = async (statuses) => {
-    for (const [name, status] of Object.entries(statuses))
+    for (const [name, status] of Object.entries(statuses)) {
       await expect(phone.button(new RegExp(name))).toContainText(status);
+    }
   };
   await expectStatuses({ Ben: 'Late', Ada: 'Off', Cem: 'On leave' });
   await phone.page.clock.fastForward('01:00');

@@ -98,11 +98,13 @@ test('a manager who changes their own time or pay is reported to the others', as
 
 describe('a correction request', () => {
   test('shows when the kiosk was offline, and adds the session once approved', async () => {
-    for (const time of ['08:40', '09:20', '09:21'])
+    for (const time of ['08:40', '09:20', '09:21']) {
       await company.kiosk.at(local(`2026-06-10 ${time}`)).must('getKioskCodes');
+    }
     const [during, before] = [form('10 09:00', '10 09:10'), form('10 06:00', '10 08:00')];
-    for (const request of [during, before])
+    for (const request of [during, before]) {
       await person.at(local('2026-06-10 09:22')).must('requestCorrection', request);
+    }
 
     const outagesOf = async ({ id }) => (await read(company.docs.corrections.doc(id))).outages;
     expect(await outagesOf(during)).toEqual([

@@ -160,8 +160,9 @@ test('holidays and days off count only when ticked', async () => {
 test('leave of many months stays whole when one month of it changes', async () => {
   await grantLeave(company, person, dayLeave('2026-03-16', '2026-08-14'));
   await addShift(company, person, '2026-05-15 09:00-12:00');
-  for (const date of ['2026-03-16', '2026-05-15', '2026-08-14'])
+  for (const date of ['2026-03-16', '2026-05-15', '2026-08-14']) {
     expect((await dayOf(date)).leave.paid).toBe(480);
+  }
 });
 
 test('a balance counts pending, hourly and each year’s own days, and going over takes a yes', async () => {

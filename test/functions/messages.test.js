@@ -16,8 +16,9 @@ test('a branch’s announcement is pushed only there, and counts its readers', a
     await company.hire({ branch_id: mill.id }),
     await company.hire({ branch_id: mill.id }),
   ];
-  for (const { id } of [person, reader, other])
+  for (const { id } of [person, reader, other]) {
     await company.docs.members.doc(id).update({ push_token: id });
+  }
 
   const id = await send(manager, 'postAnnouncement', {
     title: '{{name}} $t(mail:reset) <b>',

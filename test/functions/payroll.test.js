@@ -42,18 +42,22 @@ test.each(CASES)('through the real functions: $name', async (given) => {
     ...given.company,
   });
   person = await company.hire(given.member);
-  for (const date of given.holidays)
+  for (const date of given.holidays) {
     await company.manager.must('saveHoliday', { date, name: 'Holiday' });
-  for (const shift of given.shifts)
+  }
+  for (const shift of given.shifts) {
     await addShift(company, person, `${shift.date} ${shift.start}-${shift.end}`, shift);
-  for (const leave of given.leave)
+  }
+  for (const leave of given.leave) {
     await grantLeave(company, person, {
       ...leave,
       id: newId(),
       type_id: leave.paid ? 'annual' : 'unpaid',
     });
-  for (const time of given.sessions.flatMap(Object.values).filter(Boolean))
+  }
+  for (const time of given.sessions.flatMap(Object.values).filter(Boolean)) {
     await person.at(time).scan(company.kiosk);
+  }
 
   const rows = await payrollOf(company, given.month, given.now);
   expect(rows[person.id]).toMatchObject(omit(given.expect, ['days', 'auto_closed']));

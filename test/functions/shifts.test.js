@@ -96,8 +96,9 @@ describe('bulk assign', () => {
 });
 
 test('split and back-to-back shifts are allowed, and overlaps are not', async () => {
-  for (const times of ['06:00-10:00', '10:00-12:00', '18:00-02:00'])
+  for (const times of ['06:00-10:00', '10:00-12:00', '18:00-02:00']) {
     await addShift(company, person, `2026-06-30 ${times}`);
+  }
   expect(await manager.call('saveShift', shiftForm(person, '2026-07-01 01:59-05:00'))).toEqual({
     error: 'shift-conflict',
   });
@@ -146,8 +147,9 @@ test('a week copied across a change of the clocks keeps its hours, and a range c
 });
 
 test('a leaver loses later shifts, however far ahead, and gets no new ones', async () => {
-  for (const date of ['2026-06-10', '2026-06-11', '2026-12-15'])
+  for (const date of ['2026-06-10', '2026-06-11', '2026-12-15']) {
     await addShift(company, person, `${date} 09:00-17:00`);
+  }
   await manager
     .at(local('2026-06-01 09:00'))
     .must('deactivateMember', { id: person.id, left: '2026-06-10' });

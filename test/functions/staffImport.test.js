@@ -38,8 +38,9 @@ test('a file becomes members, with leave and usual week, and nobody is mailed un
   expect(balanceOf(ledger, { id: 'annual', yearly_days: null }, 2026).left).toBe(12.5);
 
   expect(adapters.mail.to(email)).toEqual([]);
-  for (const results of [['sent'], []])
+  for (const results of [['sent'], []]) {
     expect(await manager.must('inviteMembers', { member_ids: [member.id] })).toEqual({ results });
+  }
 });
 
 test('importing again updates by address, leaves the rest alone, and dates changed pay', async () => {

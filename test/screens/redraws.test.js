@@ -1,3 +1,4 @@
+import { AWAY } from '@tallydoor/functions/domain/presence';
 import { act } from '@testing-library/react-native';
 import { Text } from '../../components/common/Text';
 import { sample, sampleRecords } from './support/fakeBackend';
@@ -22,8 +23,6 @@ test('one scan redraws one row of the board', async () => {
   const backend = await openApp('Board', { account: sample.manager });
   const names = sampleRecords('members').map(({ name }) => name);
   Text.mockClear();
-  await act(async () =>
-    backend.change(`presence/${sample.staff.memberId}`, { open: null, auto_close_at: null }),
-  );
+  await act(async () => backend.change(`presence/${sample.staff.memberId}`, AWAY));
   expect(drawnTexts().filter((text) => names.includes(text))).toEqual(['Sam Okafor']);
 });

@@ -198,8 +198,9 @@ export async function playEveryCallable(play) {
     'getPayroll',
     'checkPayroll',
     'lockPayroll',
-  ])
+  ]) {
     await play(manager, name, { month });
+  }
 
   await play(manager, 'revokeKiosk', device);
   await play(manager.at(NOW + HOUR), 'deactivateMember', { ...member, left: '2026-07-08' });

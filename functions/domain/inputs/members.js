@@ -19,13 +19,13 @@ export const ROLES = ['staff', 'manager'];
 
 export const LARGEST_AMOUNT = 1_000_000_000;
 
-export const payInput = object({
+const payInput = object({
   from: date(),
   hourly_rate: amount(0, LARGEST_AMOUNT),
   base_salary: optional(amount(0.01, LARGEST_AMOUNT)),
 });
 
-export const usualWeekInput = object({
+const usualWeekInput = object({
   weekdays: weekdays().default(USUAL_WEEK.weekdays),
   minutes: wholeNumber(1, 1440).default(USUAL_WEEK.minutes),
 });

@@ -15,7 +15,7 @@ import {
   wholeNumber,
 } from './fields.js';
 
-export const MOST_MEMBERS = 500;
+const MOST_MEMBERS = 500;
 const MOST_DAYS = 92;
 
 function fitsInShift(breakMinutes, { start, end }) {

@@ -32,14 +32,16 @@ function read(text, patterns, locale = enGB) {
 export function dateReadings(cell) {
   const text = String(cell).replace(TIME_OF_DAY, '');
   if (isDate(text)) return { sure: text };
-  if (/^[2-5]\d{4}(\.\d+)?$/.test(text))
+  if (/^[2-5]\d{4}(\.\d+)?$/.test(text)) {
     return { sure: plusDays(SPREADSHEET_DAY_ZERO, Math.floor(text)) };
+  }
 
   const dayFirst = read(text, withYears('d M'));
   const monthFirst = read(text, withYears('M d'));
   if (text.includes('.') && dayFirst) return { sure: dayFirst };
-  if (!text.includes('.') && (dayFirst || monthFirst))
+  if (!text.includes('.') && (dayFirst || monthFirst)) {
     return pickBy({ dayFirst, monthFirst }, Boolean);
+  }
   const patterns = /^(\d{4}\D|\d{8}$)/.test(text) ? YEAR_FIRST : WITH_NAMES;
   return pickBy({ sure: read(text, patterns) ?? read(text, patterns, tr) }, Boolean);
 }

@@ -55,11 +55,12 @@ export function interpretList(lines, chosenFields) {
     example: body.find(({ cells }) => cells[index])?.cells[index] ?? '',
   }));
   const lacking = ['name', 'email'].find((part) => !fields.some((field) => field?.endsWith(part)));
-  if (lacking)
+  if (lacking) {
     return {
       columns,
       rows: [],
       problems: [{ line: header.line || 1, kind: 'noColumn', values: { field: lacking } }],
     };
+  }
   return { columns, ...readBody(body, fields, header) };
 }

@@ -41,8 +41,9 @@ export async function openDevice(browser, faults, options) {
   for (const event of ['requestfinished', 'requestfailed']) {
     context.on(event, (request) => {
       const isOutside = /^(https?|wss?):\/\/(?!localhost:)/.test(request.url());
-      if (isOutside && request.failure()?.errorText !== 'csp')
+      if (isOutside && request.failure()?.errorText !== 'csp') {
         faults.push(`Outside request: ${request.url()}`);
+      }
     });
   }
   const page = await context.newPage();
@@ -51,8 +52,9 @@ export async function openDevice(browser, faults, options) {
 
   // React logs what the app's error boundary catches.
   page.on('console', (message) => {
-    if (message.type() === 'error' && /^\w*Error\b/.test(message.text()))
+    if (message.type() === 'error' && /^\w*Error\b/.test(message.text())) {
       faults.push(message.text());
+    }
   });
 
   const visible = (locator) => locator.filter({ visible: true });

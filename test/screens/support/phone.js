@@ -64,5 +64,6 @@ jest.mock('expo-notifications', () => ({
 }));
 
 // Android's pickers only have to exist: the tests answer in their place.
-for (const picker of ['Date', 'Time', 'MaterialDate', 'MaterialTime'])
+for (const picker of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
   NativeModules[`RNC${picker}Picker`] = {};
+}

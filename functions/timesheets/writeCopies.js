@@ -1,0 +1,38 @@
+import { isEqual, pick, pickBy } from 'es-toolkit';
+import { AWAY, presenceAfter } from '../domain/presence.js';
+import { REMINDER_LEAD } from '../domain/shifts.js';
+
+/** When the jobs should look at a shift. Each job clears its own field. */
+const jobTimes = (now) => (shift, earlier) => ({
+  ...(!earlier && { remind_at: shift.start > now ? shift.start - REMINDER_LEAD : null }),
+  absence_check_at: shift.end > now ? shift.end : null,
+});
+
+const toReview = ({ sessions }) => sessions.filter((session) => session.needs_review);
+
+function writeRecords(txn, collection, memberId, before, after, extrasOf) {
+  const earlier = new Map(before.map((record) => [record.id, record]));
+  for (const record of after) {
+    const old = earlier.get(record.id);
+    if (!old) {
+      txn.set(collection.doc(record.id), { ...record, ...extrasOf?.(record), member_id: memberId });
+    } else if (!isEqual(old, record)) {
+      const changes = pickBy(record, (value, field) => !isEqual(value, old[field]));
+      txn.patch(collection.doc(record.id), { ...changes, ...extrasOf?.(record, old) });
+    }
+    earlier.delete(record.id);
+  }
+  for (const id of earlier.keys()) txn.delete(collection.doc(id));
+}
+
+/** Brings the documents that answer questions across a company into line with a timesheet. */
+export function writeCopies(txn, { docs, now }, { memberId, presence }, before, after) {
+  writeRecords(txn, docs.sessions, memberId, before.sessions, after.sessions);
+  writeRecords(txn, docs.reviews, memberId, toReview(before), toReview(after));
+  writeRecords(txn, docs.shifts, memberId, before.shifts, after.shifts, jobTimes(now));
+
+  const fresh = presenceAfter(presence, before, after, now);
+  if (!isEqual(fresh, pick(presence ?? AWAY, Object.keys(fresh)))) {
+    txn.patch(docs.presence.doc(memberId), fresh);
+  }
+}
