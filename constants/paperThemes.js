@@ -1,8 +1,10 @@
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+// Importing MD3DarkTheme would bundle all of Paper, with an icon font that we do not use.
+import { DefaultTheme as base } from 'react-native-paper';
 import { DARK, LIGHT, TYPE } from './theme';
 
-const feed = (base, look) => ({
+const feed = (look) => ({
   ...base,
+  dark: look.dark,
   look,
   fonts: { ...base.fonts, ...TYPE },
   colors: {
@@ -17,4 +19,4 @@ const feed = (base, look) => ({
   },
 });
 
-export const PAPER_THEMES = { light: feed(MD3LightTheme, LIGHT), dark: feed(MD3DarkTheme, DARK) };
+export const PAPER_THEMES = { light: feed(LIGHT), dark: feed(DARK) };

@@ -22,7 +22,8 @@ export function notify(txn, context, member, kind, values) {
     member_id: member.id,
     kind,
     values,
-    read: false,
+    // A daily reminder would keep the badge lit for ever.
+    read: kind === 'reminder',
     created_at: now,
     purge_at: new Date(now + KEPT_FOR),
   });

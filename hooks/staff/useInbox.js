@@ -4,13 +4,15 @@ import { useEffect } from 'react';
 import { combineLive, mapLive } from '../../utils/live';
 import { useAdapters, useLive, useMembership, usePaged, useRecord } from '../common';
 
+// Both lists are read whenever the app opens, and ten are enough for a badge.
+const FIRST_PAGE = 10;
 // The rules' limit on a member's list of read announcements.
 const MOST_MARKERS = 1000;
 
 export function useNotices() {
   const { backend } = useAdapters();
   const { sources } = useMembership();
-  const live = usePaged(sources.notices());
+  const live = usePaged(sources.notices(), FIRST_PAGE);
   const markRead = ({ id }) => backend.write(sources.record('notices', id), { read: true });
   return { live, markRead, unread: live.data?.filter((notice) => !notice.read) ?? [] };
 }
@@ -18,7 +20,7 @@ export function useNotices() {
 export function useAnnouncements() {
   const { isManager, me, sources } = useMembership();
   const audiences = isManager ? null : [ALL_STAFF, me.branch_id].filter(Boolean);
-  const list = usePaged(sources.announcements(audiences));
+  const list = usePaged(sources.announcements(audiences), FIRST_PAGE);
   const parts = combineLive({ list, markers: useLive(sources.readMarkers()) });
   const marked = mapLive(parts, ({ markers }) =>
     list.data.map((one) => ({
