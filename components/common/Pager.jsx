@@ -7,7 +7,7 @@ import { Text } from './Text';
 function Pager({ unit, title, onStep }) {
   const { t } = useWords();
   return (
-    <Inline>
+    <Inline gap={null}>
       <IconButton
         icon="chevron-back"
         label={t(`common.previous.${unit}`)}

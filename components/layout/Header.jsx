@@ -15,13 +15,19 @@ export function Header({ title, subtitle, action, isRefreshing }) {
 
   return (
     <Inline
+      gap={isDesk ? 'sm' : null}
       style={{ minHeight: isDesk ? 80 : SIZE.row, paddingHorizontal: isDesk ? SPACE.lg : SPACE.md }}
     >
       {hasBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={go.back} />}
       {!hasBack && !isDesk && <Stack style={side} />}
       <Inline grow justify={isDesk ? 'flex-start' : 'center'}>
         <Stack align={isDesk ? 'flex-start' : 'center'} style={{ flexShrink: 1 }}>
-          <Text type={isDesk ? 'title' : 'heading'} role="heading" numberOfLines={2}>
+          <Text
+            type={isDesk ? 'title' : 'heading'}
+            role="heading"
+            align={isDesk ? 'left' : 'center'}
+            numberOfLines={2}
+          >
             {title ?? t(`screens.${name}`)}
           </Text>
           {Boolean(subtitle) && (

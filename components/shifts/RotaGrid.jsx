@@ -63,15 +63,23 @@ export function RotaHeading({ dates, planned }) {
     <GridRow
       roles={['columnheader', 'columnheader']}
       dates={useIsCramped() ? [] : dates}
-      lead={<Lead title={t('stats.planned')} minutes={sum(Object.values(planned))} />}
+      lead={
+        planned ? (
+          <Lead title={t('stats.planned')} minutes={sum(Object.values(planned))} />
+        ) : (
+          <Text type="label">{t('screens.StaffList')}</Text>
+        )
+      }
       renderDay={(date) => (
         <>
           <DayLabel withWeekday date={date} />
-          <Text type="tiny" color="muted" align="center">
-            {t('common.duration.hours', {
-              hours: format.number(round((planned[date] ?? 0) / 60, 1)),
-            })}
-          </Text>
+          {planned && (
+            <Text type="tiny" color="muted" align="center">
+              {t('common.duration.hours', {
+                hours: format.number(round((planned[date] ?? 0) / 60, 1)),
+              })}
+            </Text>
+          )}
         </>
       )}
     />
