@@ -1,11 +1,11 @@
 import { FieldPath } from 'firebase-admin/firestore';
 import { managers } from '../core/access.js';
-import { countOf, findAll, readAll } from '../core/documents.js';
+import { countOf, findAll, readAll, timesheetRef } from '../core/documents.js';
 import { monthsFrom } from '../domain/calendar.js';
 import { csvLines, sessionCells } from '../domain/csv.js';
 import { exportInput } from '../domain/inputs/payroll.js';
 import { mergeRecords } from '../domain/timesheet.js';
-import { timesheetId, unpackTimesheet } from '../domain/timesheetFormat.js';
+import { unpackTimesheet } from '../domain/timesheetFormat.js';
 import { closeForgottenSessions } from './attendanceJobs.js';
 
 const TIMESHEETS_PER_PAGE = 1000;
@@ -36,9 +36,7 @@ export const exportSessions = {
     ]);
     if (members.length === 0) return { people: [], total, after: null };
 
-    const refs = members.flatMap(({ id }) =>
-      months.map((month) => docs.timesheets.doc(timesheetId(id, month))),
-    );
+    const refs = members.flatMap(({ id }) => months.map((month) => timesheetRef(docs, id, month)));
     const timesheets = await readAll(db, ...refs, { fieldMask: ['sessions'] });
     const people = [];
     let characters = 0;

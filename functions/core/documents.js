@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { timesheetId } from '../domain/timesheetFormat.js';
 
 const COMPANY_COLLECTIONS = [
   'announcements',
@@ -34,6 +35,9 @@ export function companyDocs(db, companyId) {
   const collections = COMPANY_COLLECTIONS.map((name) => [name, company.collection(name)]);
   return { company, ...Object.fromEntries(collections) };
 }
+
+export const timesheetRef = (docs, memberId, month) =>
+  docs.timesheets.doc(timesheetId(memberId, month));
 
 export const digest = (text) => createHash('sha256').update(text).digest('hex');
 

@@ -61,8 +61,9 @@ export async function freshRows(context, month) {
   return [...rows, ...[...waiting.values()].map((member) => rowOf(member))];
 }
 
-export const storedRows = (docs, month, ...fields) =>
-  findAll(docs.payrollRows.where('run_id', '==', month).select('digest', ...fields));
+export const rowsOfRun = (docs, month) => docs.payrollRows.where('run_id', '==', month);
+
+export const storedRows = (docs, month) => findAll(rowsOfRun(docs, month).select('digest'));
 
 /** What has to be written and deleted for the stored rows to be the fresh ones. */
 export function differences(stored, fresh) {

@@ -6,7 +6,7 @@ import { rehearse, transact } from '../core/transaction.js';
 import { monthInput } from '../domain/inputs/common.js';
 import { requireUnlocked } from '../domain/locks.js';
 import { refuse } from '../domain/refusal.js';
-import { differences, freshRows, storedRows } from './freshRows.js';
+import { differences, freshRows, rowsOfRun, storedRows } from './freshRows.js';
 import { obstaclesToLock } from './obstacles.js';
 
 const ROWS_PER_COMMIT = 250;
@@ -67,9 +67,7 @@ export const getPayroll = {
     return rehearse(db, async (txn) => {
       const [run] = await txn.read(docs.payrollRuns.doc(month));
       if (!run || run.status === 'calculating') return { run, rows: [] };
-      const rows = await txn.find(
-        docs.payrollRows.where('run_id', '==', month).select('member_id', 'summary'),
-      );
+      const rows = await txn.find(rowsOfRun(docs, month).select('member_id', 'summary'));
       return {
         run,
         rows: rows.map(({ member_id, summary }) => ({ id: member_id, ...JSON.parse(summary) })),

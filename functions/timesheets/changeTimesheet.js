@@ -1,4 +1,5 @@
 import { groupBy, isEqual, pick, union, uniq } from 'es-toolkit';
+import { timesheetRef } from '../core/documents.js';
 import { monthOf } from '../domain/calendar.js';
 import { closeForgotten } from '../domain/hours/autoClose.js';
 import { requireUnlocked } from '../domain/locks.js';
@@ -11,7 +12,7 @@ import {
   splitByMonth,
   withinMonth,
 } from '../domain/timesheet.js';
-import { packTimesheet, timesheetId, unpackTimesheet } from '../domain/timesheetFormat.js';
+import { packTimesheet, unpackTimesheet } from '../domain/timesheetFormat.js';
 import { writeCopies } from './writeCopies.js';
 
 // How far a record can bear on another, in any time zone: a 24-hour shift and what joins it.
@@ -31,8 +32,6 @@ export const aroundDates = (dates) =>
   Object.values(groupBy(dates.toSorted(), monthOf))
     .flatMap((ofMonth) => [ofMonth[0], ofMonth.at(-1)])
     .map((date) => Date.parse(date));
-
-const timesheetRef = (docs, memberId, month) => docs.timesheets.doc(timesheetId(memberId, month));
 
 /** What `changeTimesheet` will read, for a caller who wants it all in one round trip. */
 export const timesheetReads = (docs, { memberId, around }) => [
