@@ -38,7 +38,10 @@ service cloud.firestore {
       match /{collection}/{id} {
         allow read: if collection in ['branches', 'holidays', 'leaveTypes'] && isMember();
 
-        allow read: if collection in ['kiosks', 'payrollRuns', 'reviews', 'templates'] && isManager();
+        allow read: if collection in [
+            'board', 'directory', 'kiosks', 'payrollRuns', 'reviews', 'templates'
+          ]
+          && isManager();
 
         allow read: if collection in ['leaveLedgers', 'members', 'presence']
           && (isManager() || isOwner(id));

@@ -1,3 +1,4 @@
+import { compact, throttle } from 'es-toolkit';
 import {
   collection,
   doc,
@@ -9,6 +10,9 @@ import {
   where,
 } from 'firebase/firestore';
 import { reportError } from './crashReports.service';
+
+// At a change of shift, scans come faster than a phone can draw them.
+const SHORTEST_REDRAW_GAP = 250;
 
 const recordOf = (snapshot) => (snapshot.exists() ? { ...snapshot.data(), id: snapshot.id } : null);
 
@@ -34,26 +38,44 @@ function listReader() {
   };
 }
 
+function watchOne(db, source, report) {
+  const read = source.document ? recordOf : listReader();
+  let wasLive = false;
+  return onSnapshot(
+    targetOf(db, source),
+    { includeMetadataChanges: true },
+    (snapshot) => {
+      const data = read(snapshot);
+      // A first answer from the cache is the part that other listeners hold, unless it is empty:
+      // the SDK gives an empty one only when it cannot reach the server.
+      if (!snapshot.metadata.fromCache) report({ status: 'live', data });
+      else if (wasLive || data === null || snapshot.empty) report({ status: 'offline' });
+      wasLive ||= !snapshot.metadata.fromCache;
+    },
+    (error) => report({ status: error.code === 'permission-denied' ? 'denied' : 'failed', error }),
+  );
+}
+
+/** Watches documents by id as one list, which is live only while all of them are. */
+function watchMany(db, { documents }, report) {
+  const answers = new Map();
+  const reportAll = throttle(() => {
+    const all = [...answers.values()];
+    const trouble = all.find(({ status }) => status !== 'live');
+    report(trouble ?? { status: 'live', data: compact(all.map(({ data }) => data)) });
+  }, SHORTEST_REDRAW_GAP);
+  const stops = documents.map((document) =>
+    watchOne(db, { document }, (answer) => {
+      answers.set(document, answer);
+      if (answers.size === documents.length) reportAll();
+    }),
+  );
+  return () => [...stops, reportAll.cancel].forEach((stop) => stop());
+}
+
 export const createDatabaseService = (db) => ({
   /** Reports `{ status: 'live', data }`, or `{ status }` alone when there is nothing new to show. */
-  watch(source, report) {
-    const read = source.document ? recordOf : listReader();
-    let wasLive = false;
-    return onSnapshot(
-      targetOf(db, source),
-      { includeMetadataChanges: true },
-      (snapshot) => {
-        const data = read(snapshot);
-        // A first answer from the cache is the part that other listeners hold, unless it is empty:
-        // the SDK gives an empty one only when it cannot reach the server.
-        if (!snapshot.metadata.fromCache) report({ status: 'live', data });
-        else if (wasLive || data === null || snapshot.empty) report({ status: 'offline' });
-        wasLive ||= !snapshot.metadata.fromCache;
-      },
-      (error) =>
-        report({ status: error.code === 'permission-denied' ? 'denied' : 'failed', error }),
-    );
-  },
+  watch: (source, report) => (source.documents ? watchMany : watchOne)(db, source, report),
 
   /**
    * For the few harmless fields that the rules let a member write on their own documents. Unlike a

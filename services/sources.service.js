@@ -1,5 +1,7 @@
 // Every document and query that the app watches. `keep` stores a copy for use offline.
+import { PAGE_COUNTS } from '@tallydoor/functions/domain/pageFormat';
 import { timesheetId } from '@tallydoor/functions/domain/timesheetFormat';
+import { range } from 'es-toolkit';
 
 const NEWEST_FIRST = ['created_at', 'desc'];
 const PENDING = ['status', '==', 'pending'];
@@ -28,15 +30,10 @@ export function sourcesFor({ companyId, memberId }) {
     branches: () => many('branches', [], { keep: true }),
     member: (id) => one('members', id, id === memberId),
 
+    board: () => ({ documents: range(PAGE_COUNTS.board).map((page) => `${root}/board/${page}`) }),
     timesheet: (id, month) => one('timesheets', timesheetId(id, month), id === memberId),
     shifts: (from, to, branchId) =>
       many('shifts', [branchId && ['branch_id', '==', branchId], ...dated(from, to)]),
-
-    shiftsEndingAfter: (instant, dates) =>
-      many('shifts', [
-        ['date', 'in', dates],
-        ['end', '>', instant],
-      ]),
 
     ownLeave: () => many('leaveRequests', [of(memberId)], { orderBy: NEWEST_FIRST, keep: true }),
     decidedLeave: (id) =>

@@ -3,8 +3,8 @@ import { FlashList } from '@shopify/flash-list';
 import { difference, union, xor } from 'es-toolkit';
 import { useState } from 'react';
 import { SPACE } from '../../constants/theme';
-import { useNamed, useWords } from '../../hooks/common';
-import { useActiveMembers, usePeopleFilter } from '../../hooks/manager/usePeople';
+import { useWords } from '../../hooks/common';
+import { useActiveMembers, useDirectory, usePeopleFilter } from '../../hooks/manager/usePeople';
 import { Button, CheckRow, Sheet, Stack } from '../common';
 import { Field } from './Field';
 import { LookupField } from './LookupField';
@@ -78,7 +78,7 @@ export function PeopleField({ error, ...choice }) {
 
 export function PersonField({ anyone, ...field }) {
   const { t } = useWords();
-  const members = useNamed('members').data ?? [];
+  const members = useDirectory().data ?? [];
   const options = members
     .filter(({ id, active }) => anyone || active || id === field.value)
     .map(({ id, name, email }) => ({ value: id, label: name, detail: email }));

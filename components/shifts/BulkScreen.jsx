@@ -1,5 +1,6 @@
 import { groupBy, keyBy, sortBy, sumBy } from 'es-toolkit';
-import { useNamed, useWords } from '../../hooks/common';
+import { useWords } from '../../hooks/common';
+import { useDirectory } from '../../hooks/manager/usePeople';
 import { mapLive } from '../../utils/live';
 import { Button, Callout, Panel, Progress, Row } from '../common';
 import { PeopleField, Submit } from '../fields';
@@ -30,7 +31,7 @@ function Preview({ bulk: { results, texts, confirm, progress, edit } }) {
     sumBy(results, (result) => result.on_leave.length),
   ];
   const byMember = keyBy(results, (result) => result.member_id);
-  const rows = mapLive(useNamed('members'), (members) =>
+  const rows = mapLive(useDirectory(), (members) =>
     sortBy(
       members
         .filter(({ id }) => byMember[id])

@@ -1,5 +1,6 @@
 // Harbour Bakery: two branches, and everything that its staff did since the start of last month.
 import { randomUUID } from 'node:crypto';
+import { refreshBoard } from '@tallydoor/functions/attendance/attendanceJobs.js';
 import {
   firstOfMonth,
   monthOf,
@@ -83,6 +84,7 @@ export async function seedSampleCompany(
     ),
   );
   await Promise.all(Object.values(places).map(({ kiosk }) => kiosk.must('getKioskCodes')));
+  await refreshBoard({ ...adapters, docs: company.docs, now });
   await seedMessages(story, staff);
   return company;
 }

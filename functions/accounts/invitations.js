@@ -7,6 +7,7 @@ import { idInput } from '../domain/inputs/common.js';
 import { invitationsInput } from '../domain/inputs/staffImport.js';
 import { awaitsLogin, isUninvited } from '../domain/members.js';
 import { codeOfRefusal, refuse } from '../domain/refusal.js';
+import { writeMember } from '../members/writeMember.js';
 import { claimLogin, findLogin, findMembership, memberRef, nullOn, tieLogin } from './logins.js';
 import { issueCode, redeemCode, refuseCode, sendMail } from './mailedCodes.js';
 
@@ -14,7 +15,7 @@ import { issueCode, redeemCode, refuseCode, sendMail } from './mailedCodes.js';
 const MAILS_AT_ONCE = 3;
 
 async function invite(context, { id, name, email, language }) {
-  const { appUrl, auth, caller, company, docs, now } = context;
+  const { appUrl, auth, caller, company, db, docs, now } = context;
   // With no password, this login only keeps a stranger from opening one under the address.
   await auth.createUser({ email }).catch(nullOn('auth/email-already-exists'));
   const grant = { company_id: company.id, member_id: id };
@@ -22,7 +23,10 @@ async function invite(context, { id, name, email, language }) {
   const link = `${appUrl()}/accept-invitation?${new URLSearchParams({ email })}`;
   const values = { name, code, link, company: company.name, manager: caller.name };
   await sendMail(context, { to: email, language, kind: 'invitation', values });
-  await docs.members.doc(id).update({ invited_at: now });
+  await transact(db, async (txn) => {
+    const member = await txn.readExisting(docs.members.doc(id));
+    writeMember(txn, docs, { ...member, invited_at: now });
+  });
 }
 
 /** For a member who is already saved: gives 'sent', or the code of what went wrong. */
@@ -65,14 +69,14 @@ export const acceptInvitation = {
       if (!awaitsLogin(member) || member.email !== input.email) refuseCode();
       const elsewhere = existing && (await findMembership(txn, db, existing.uid));
       if (elsewhere?.member.active) refuse('member-elsewhere');
+      return member;
     };
 
     const claims = await redeemCode(context, { ...input, purpose: 'invitation' }, checkStillOpen);
     const { uid } = await claimLogin(auth, existing, input);
-    await transact(db, async (txn) => {
-      await checkStillOpen(txn, claims);
-      tieLogin(txn, db, uid, claims);
-    });
+    await transact(db, async (txn) =>
+      tieLogin(txn, db, uid, claims, await checkStillOpen(txn, claims)),
+    );
     await auth.setCustomUserClaims(uid, claims);
   },
 };

@@ -1,5 +1,6 @@
 // A login is a Firebase Auth user. `logins/{uid}` names the one member record that it last joined.
 import { companyDocs, serverDocs } from '../core/documents.js';
+import { writeMember } from '../members/writeMember.js';
 
 /** For `.catch()`: gives null on the one error that is an ordinary answer. */
 export const nullOn = (code) => (error) => {
@@ -22,9 +23,9 @@ export async function findMembership(txn, db, uid) {
   return member.auth_user_id === uid ? { claims, member } : null;
 }
 
-export function tieLogin(txn, db, uid, claims) {
+export function tieLogin(txn, db, uid, claims, member) {
   txn.set(serverDocs(db).login(uid), claims);
-  txn.patch(memberRef(db, claims), { auth_user_id: uid });
+  writeMember(txn, companyDocs(db, claims.company_id), { ...member, auth_user_id: uid });
 }
 
 /** Gives the login for `email` to the person who has just proved that they read its mail. */

@@ -77,7 +77,7 @@ async function scan(txn, context) {
     docs.members.doc(token.member_id),
     presenceRef,
     serverDocs(db).kioskSecret(code?.kioskId ?? refuse('code-unknown')),
-    ...timesheetReads(docs, target),
+    ...timesheetReads(context, target),
   );
   admit(member, token);
 

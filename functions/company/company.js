@@ -22,14 +22,11 @@ function found(txn, { db, input, now, token }) {
   const claims = { company_id: randomUUID(), member_id: randomUUID() };
   const docs = companyDocs(db, claims.company_id);
   const joined = dateAt(now, settings.timezone);
+  const founder = newMember({ name, email: token.email, role: 'manager', language, joined });
 
   txn.set(docs.company, { ...DEFAULT_SETTINGS, ...settings, locked_months: [], created_at: now });
-  txn.set(
-    docs.members.doc(claims.member_id),
-    newMember({ name, email: token.email, role: 'manager', language, joined }),
-  );
   seedLeaveTypes(txn, docs, language);
-  tieLogin(txn, db, token.uid, claims);
+  tieLogin(txn, db, token.uid, claims, { ...founder, id: claims.member_id });
   return claims;
 }
 

@@ -7,7 +7,7 @@ import { accepted } from '../domain/review.js';
 import { changeTimesheet, timesheetReads } from '../timesheets/changeTimesheet.js';
 
 export async function accept(txn, context, sessions) {
-  const { caller, docs } = context;
+  const { caller } = context;
   const ids = new Set(sessions.map(({ id }) => id));
   const targets = Object.entries(groupBy(sessions, ({ member_id }) => member_id)).map(
     ([memberId, own]) => ({
@@ -15,7 +15,7 @@ export async function accept(txn, context, sessions) {
       around: own.map(({ check_in }) => check_in),
     }),
   );
-  await txn.read(...targets.flatMap((target) => timesheetReads(docs, target)));
+  await txn.read(...targets.flatMap((target) => timesheetReads(context, target)));
 
   for (const target of targets) {
     await changeTimesheet(txn, context, target, (records) => ({

@@ -4,7 +4,8 @@ import { countedDays, leaveDays } from '../domain/leave.js';
 import { EMPTY_LEDGER, isInForce, withRequest } from '../domain/leaveBalance.js';
 import { requireUnlocked } from '../domain/locks.js';
 import { withoutRecord, withRecord } from '../domain/records.js';
-import { aroundDates, changeTimesheet } from '../timesheets/changeTimesheet.js';
+import { changeTimesheet } from '../timesheets/changeTimesheet.js';
+import { aroundDates } from '../timesheets/monthsToRead.js';
 import { readRecords } from '../timesheets/readRecords.js';
 
 const IN_TIMESHEET = ['id', 'type_name', 'paid', 'unit', 'from', 'to', 'start', 'end', 'days'];

@@ -8,6 +8,7 @@ import { isOpen } from '../domain/spans.js';
 import { instantAt } from '../domain/time.js';
 import { changeTimesheet } from '../timesheets/changeTimesheet.js';
 import { auditMember } from './auditMember.js';
+import { writeMember } from './writeMember.js';
 
 async function keepOneManager(txn, docs, before, after) {
   if (!before || !isLastingManager(before) || isLastingManager(after)) return;
@@ -51,7 +52,7 @@ export async function storeMember(txn, context, before, after) {
     ? await seeOff(txn, context, after)
     : { leaves_at: null };
   const member = { ...after, ...leaving };
-  txn.set(context.docs.members.doc(member.id), member);
+  writeMember(txn, context.docs, member);
   if (context.caller) await auditMember(txn, context, before, member);
   return member;
 }

@@ -14,7 +14,8 @@ import { assignInput, clearInput, copyWeekInput } from '../domain/inputs/shifts.
 import { refuse } from '../domain/refusal.js';
 import { fitShifts, isHitByLeave, patternOf, shiftFor, shiftOn } from '../domain/shifts.js';
 import { changeMany } from '../timesheets/changeMany.js';
-import { aroundDates, changeTimesheet } from '../timesheets/changeTimesheet.js';
+import { changeTimesheet } from '../timesheets/changeTimesheet.js';
+import { aroundDates } from '../timesheets/monthsToRead.js';
 import { notifyOfShifts } from './shiftNotices.js';
 
 const LONG_WORK = { timeoutSeconds: 300 };

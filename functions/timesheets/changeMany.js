@@ -12,7 +12,8 @@ const COMMITS_AT_ONCE = 8;
  * Runs `work(txn, member)` for many members, several to a commit, and gives the results in order.
  * Each member is changed whole or not at all. With `preview`, nothing is written.
  */
-export async function changeMany({ db, docs }, { memberIds, around, recordsEach, preview }, work) {
+export async function changeMany(context, { memberIds, around, recordsEach, preview }, work) {
+  const { db, docs } = context;
   const refs = uniq(memberIds).map((id) => docs.members.doc(id));
   const size = Math.min(MOST_MEMBERS_PER_COMMIT, Math.ceil(RECORDS_PER_COMMIT / recordsEach));
   if (refs.length > size && (await readAll(db, ...refs, { fieldMask: [] })).includes(null)) {
@@ -21,7 +22,7 @@ export async function changeMany({ db, docs }, { memberIds, around, recordsEach,
 
   const changeGroup = (group) =>
     (preview ? rehearse : transact)(db, async (txn) => {
-      const reads = group.flatMap(({ id }) => timesheetReads(docs, { memberId: id, around }));
+      const reads = group.flatMap(({ id }) => timesheetReads(context, { memberId: id, around }));
       await txn.read(...group, ...reads);
       return Promise.all(group.map(async (ref) => work(txn, await txn.readExisting(ref))));
     });

@@ -1,10 +1,8 @@
-import { groupBy, isEqual, pick, union, uniq } from 'es-toolkit';
+import { isEqual, pick, union } from 'es-toolkit';
 import { timesheetRef } from '../core/documents.js';
-import { monthOf } from '../domain/calendar.js';
 import { closeForgotten } from '../domain/hours/autoClose.js';
 import { requireUnlocked } from '../domain/locks.js';
 import { refuse } from '../domain/refusal.js';
-import { dateAt, DAY } from '../domain/time.js';
 import {
   calculate,
   EMPTY_TIMESHEET,
@@ -13,31 +11,18 @@ import {
   withinMonth,
 } from '../domain/timesheet.js';
 import { packTimesheet, unpackTimesheet } from '../domain/timesheetFormat.js';
+import { monthsAround, withBoardMonths } from './monthsToRead.js';
 import { writeCopies } from './writeCopies.js';
+import { writePresence } from './writePresence.js';
 
-// How far a record can bear on another, in any time zone: a 24-hour shift and what joins it.
-const REACH = 3 * DAY;
 // Keeps a month well inside Firestore's 1 MiB a document.
 const MOST_SESSIONS = 1000;
 
-const monthsAround = (instants) =>
-  uniq(
-    instants
-      .flatMap((instant) => [instant - REACH, instant + REACH])
-      .map((instant) => monthOf(dateAt(instant, 'UTC'))),
-  );
-
-/** Instants that stand for some dates: the first and last of them in each month. */
-export const aroundDates = (dates) =>
-  Object.values(groupBy(dates.toSorted(), monthOf))
-    .flatMap((ofMonth) => [ofMonth[0], ofMonth.at(-1)])
-    .map((date) => Date.parse(date));
-
 /** What `changeTimesheet` will read, for a caller who wants it all in one round trip. */
-export const timesheetReads = (docs, { memberId, around }) => [
+export const timesheetReads = ({ docs, now }, { memberId, around }) => [
   docs.company,
   docs.presence.doc(memberId),
-  ...monthsAround(around).map((month) => timesheetRef(docs, memberId, month)),
+  ...withBoardMonths(monthsAround(around), now).map((month) => timesheetRef(docs, memberId, month)),
 ];
 
 function writeMonth(txn, { company, now }, { ref, memberId, month, stored, before }, after) {
@@ -58,10 +43,12 @@ function writeMonth(txn, { company, now }, { ref, memberId, month, stored, befor
  * the member's records near the instants in `around`, with forgotten sessions closed. Its result
  * is recalculated and written with every figure that it touches, and given back.
  */
-export async function changeTimesheet(txn, { docs, now }, { memberId, around }, change) {
-  const [company, presence] = await txn.read(...timesheetReads(docs, { memberId, around }));
+export async function changeTimesheet(txn, context, { memberId, around }, change) {
+  const { docs, now } = context;
+  const [company, presence] = await txn.read(...timesheetReads(context, { memberId, around }));
 
-  async function applyTo(months) {
+  async function applyTo(wanted) {
+    const months = withBoardMonths(wanted, now);
     const refs = months.map((month) => timesheetRef(docs, memberId, month));
     const loaded = (await txn.read(...refs)).map((stored, index) => {
       const before = unpackTimesheet(stored);
@@ -83,7 +70,8 @@ export async function changeTimesheet(txn, { docs, now }, { memberId, around }, 
     for (const one of loaded) {
       writeMonth(txn, { company, now }, one, byMonth[one.month] ?? EMPTY_TIMESHEET);
     }
-    writeCopies(txn, { docs, now }, { memberId, presence }, before, after);
+    writeCopies(txn, context, memberId, before, after);
+    writePresence(txn, { company, docs, now }, { memberId, presence, months }, after);
     return after;
   }
 

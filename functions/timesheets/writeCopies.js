@@ -1,12 +1,9 @@
-import { isEqual, pick, pickBy } from 'es-toolkit';
-import { AWAY, presenceAfter } from '../domain/presence.js';
+import { isEqual, pickBy } from 'es-toolkit';
 import { REMINDER_LEAD } from '../domain/shifts.js';
 
-/** When the jobs should look at a shift. Each job clears its own field. */
-const jobTimes = (now) => (shift, earlier) => ({
-  ...(!earlier && { remind_at: shift.start > now ? shift.start - REMINDER_LEAD : null }),
-  absence_check_at: shift.end > now ? shift.end : null,
-});
+/** A shift that is new, or ends at a new time, comes due for its reminder. */
+const dueTime = (now) => (shift, earlier) =>
+  shift.end !== earlier?.end && { due_at: now < shift.end ? shift.start - REMINDER_LEAD : null };
 
 const toReview = ({ sessions }) => sessions.filter((session) => session.needs_review);
 
@@ -26,13 +23,8 @@ function writeRecords(txn, collection, memberId, before, after, extrasOf) {
 }
 
 /** Brings the documents that answer questions across a company into line with a timesheet. */
-export function writeCopies(txn, { docs, now }, { memberId, presence }, before, after) {
+export function writeCopies(txn, { docs, now }, memberId, before, after) {
   writeRecords(txn, docs.sessions, memberId, before.sessions, after.sessions);
   writeRecords(txn, docs.reviews, memberId, toReview(before), toReview(after));
-  writeRecords(txn, docs.shifts, memberId, before.shifts, after.shifts, jobTimes(now));
-
-  const fresh = presenceAfter(presence, before, after, now);
-  if (!isEqual(fresh, pick(presence ?? AWAY, Object.keys(fresh)))) {
-    txn.patch(docs.presence.doc(memberId), fresh);
-  }
+  writeRecords(txn, docs.shifts, memberId, before.shifts, after.shifts, dueTime(now));
 }

@@ -1,52 +1,30 @@
-import { plusDays } from '@tallydoor/functions/domain/calendar';
-import { liveStatus } from '@tallydoor/functions/domain/hours/liveStatus';
-import { isInForce } from '@tallydoor/functions/domain/leaveBalance';
-import { AWAY } from '@tallydoor/functions/domain/presence';
-import { instantAt } from '@tallydoor/functions/domain/time';
-import { countBy, groupBy, sortBy } from 'es-toolkit';
+import { EMPTY_LINE } from '@tallydoor/functions/domain/boardLine';
+import { liveStatusAt } from '@tallydoor/functions/domain/hours/liveStatus';
+import { unpackLine } from '@tallydoor/functions/domain/pageFormat';
+import { countBy } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { combineLive, mapLive } from '../../utils/live';
-import { useLive, useMembership, useNow, useToday } from '../common';
+import { useMembership, useNow } from '../common';
+import { useEntries } from './useEntries';
 import { useActiveMembers, usePeopleFilter } from './usePeople';
 
-/** Watches a source, and groups its records by member, in time order. */
-function useByMember(source) {
-  const live = useLive(source);
-  const data = useMemo(
-    () =>
-      live.data && groupBy(sortBy(live.data, ['start']), (record) => record.member_id ?? record.id),
-    [live.data],
-  );
-  return { ...live, data };
-}
+const byId = (lines) => new Map(lines.map((line) => [line.id, line]));
 
 export function useBoard() {
   const { company, sources } = useMembership();
   const now = useNow();
-  const today = useToday();
-  const yesterday = plusDays(today, -1);
-  const midnight = useMemo(
-    () => instantAt(today, '00:00', company.timezone),
-    [today, company.timezone],
-  );
+  const statusOf = useMemo(() => liveStatusAt(now, company), [now, company]);
   const [only, setOnly] = useState(null);
 
   const parts = combineLive({
     people: useActiveMembers(),
-    presence: useByMember(sources.all('presence')),
-    shifts: useByMember(sources.shiftsEndingAfter(midnight, [yesterday, today])),
-    leave: useByMember(sources.approvedLeave(yesterday, today)),
+    lines: useEntries(sources.board(), unpackLine, byId),
   });
-  const everyone = mapLive(parts, ({ people, presence, shifts, leave }) =>
-    people.map(({ id, name, branch_id }) => {
-      const records = {
-        shifts: shifts[id] ?? [],
-
-        leave: leave[id]?.filter(isInForce) ?? [],
-      };
-      const state = liveStatus(presence[id]?.[0] ?? AWAY, records, { now, company });
+  const everyone = mapLive(parts, ({ people, lines }) =>
+    people.map(({ id, name, branch_id: home }) => {
+      const { status, shift, open } = statusOf(lines.get(id) ?? EMPTY_LINE);
       // People count where they are, or are expected, before where they belong.
-      return { id, name, ...state, branch_id: (state.open ?? state.shift)?.branch_id ?? branch_id };
+      return { id, name, status, shift, open, branch_id: (open ?? shift)?.branch_id ?? home };
     }),
   );
   const filter = usePeopleFilter(everyone);

@@ -1,10 +1,16 @@
+import { unpackPerson } from '@tallydoor/functions/domain/pageFormat';
 import { useMemo, useState } from 'react';
 import { mapLive } from '../../utils/live';
-import { search } from '../../utils/search';
-import { useNamed } from '../common';
+import { byName, search } from '../../utils/search';
+import { useMembership } from '../common';
+import { useEntries } from './useEntries';
+
+/** Everyone who is or was in the company, by name, without their pay. */
+export const useDirectory = () =>
+  useEntries(useMembership().sources.all('directory'), unpackPerson, byName);
 
 export const useActiveMembers = () =>
-  mapLive(useNamed('members'), (members) => members.filter((member) => member.active));
+  mapLive(useDirectory(), (members) => members.filter((member) => member.active));
 
 /** The search box and branch choice above a list of people, and the people that they leave. */
 export function usePeopleFilter(people, firstBranchId = '') {

@@ -3,7 +3,8 @@ import { netMinutes } from '@tallydoor/functions/domain/hours/worked';
 import { groupBy, mapValues, sumBy } from 'es-toolkit';
 import { useState } from 'react';
 import { mapLive } from '../../utils/live';
-import { useDate, useLive, useMembership, useNamed } from '../common';
+import { useDate, useLive, useMembership } from '../common';
+import { useDirectory } from './usePeople';
 
 // The daily totals need all of a week's shifts, where the rows need only those in view.
 const MOST_WITH_TOTALS = 500;
@@ -14,7 +15,7 @@ export function useRota() {
   const [chosenBranch, setBranch] = useState(me.branch_id ?? '');
   const branchId = branches.length > 1 ? chosenBranch : '';
   const dates = weekOf(pager.date);
-  const members = useNamed('members');
+  const members = useDirectory();
   const belongs = (member) => member.active && (!branchId || member.branch_id === branchId);
   const hasTotals = members.data?.filter(belongs).length <= MOST_WITH_TOTALS;
   const shifts = useLive(hasTotals && sources.shifts(dates[0], dates.at(-1), branchId)).data;

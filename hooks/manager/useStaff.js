@@ -12,16 +12,15 @@ import { showToast } from '../../utils/toast';
 import {
   useGo,
   useMembership,
-  useNamed,
   useRecordAction,
   useRecordForm,
   useToday,
   useWords,
 } from '../common';
-import { usePeopleFilter } from './usePeople';
+import { useDirectory, usePeopleFilter } from './usePeople';
 
 export function useStaffList() {
-  const members = useNamed('members');
+  const members = useDirectory();
   const filter = usePeopleFilter(members);
   const [group, setGroup] = useState('current');
   const hasLeavers = members.data?.some((member) => !member.active);

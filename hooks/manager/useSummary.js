@@ -3,8 +3,8 @@ import { isEmployedDuring } from '@tallydoor/functions/domain/employment';
 import { summarise } from '@tallydoor/functions/domain/hours/summary';
 import { mapValues, sumBy } from 'es-toolkit';
 import { combineLive, mapLive } from '../../utils/live';
-import { useMonth, useNamed, useReply, useRetryOnReturn } from '../common';
-import { usePeopleFilter } from './usePeople';
+import { useMonth, useReply, useRetryOnReturn } from '../common';
+import { useDirectory, usePeopleFilter } from './usePeople';
 
 const NOTHING = summarise({}, 0);
 
@@ -16,17 +16,15 @@ export function useSummary() {
   const [first, last] = [firstOfMonth(month), lastOfMonth(month)];
 
   const filter = usePeopleFilter(
-    mapLive(
-      combineLive({ members: useNamed('members'), reply }),
-      ({ members, reply: { summaries } }) =>
-        members
-          .filter((member) => summaries[member.id]?.worked || isEmployedDuring(member, first, last))
-          .map(({ id, name, branch_id }) => ({
-            id,
-            name,
-            branch_id,
-            ...(summaries[id] ?? NOTHING),
-          })),
+    mapLive(combineLive({ members: useDirectory(), reply }), ({ members, reply: { summaries } }) =>
+      members
+        .filter((member) => summaries[member.id]?.worked || isEmployedDuring(member, first, last))
+        .map(({ id, name, branch_id }) => ({
+          id,
+          name,
+          branch_id,
+          ...(summaries[id] ?? NOTHING),
+        })),
     ),
   );
   const rows = filter.people.data;

@@ -17,7 +17,7 @@ const COLUMNS = [
     title: 'common.status',
     grow: 2,
     cell: (row, words) => (
-      <Pills pills={[statusPill(words.t, row.status), latePill(row.late, words)]} />
+      <Pills pills={[statusPill(words.t, row.status), latePill(row.open?.late, words)]} />
     ),
   },
   { title: 'common.branch', cell: (row, { format }) => format.branch(row.branch_id) },
@@ -33,7 +33,7 @@ const BoardRow = memo(function BoardRow({ row }) {
   const words = useWords();
   const { t, format } = words;
   const go = useGo();
-  const { name, status, shift, open, late } = row;
+  const { name, status, shift, open } = row;
   const time = open
     ? t('common.since', { time: format.clock(open.check_in) })
     : shift && format.span(shift);
@@ -42,7 +42,7 @@ const BoardRow = memo(function BoardRow({ row }) {
       person={name}
       title={name}
       detail={dotted(format.branch(row.branch_id), time)}
-      pills={[latePill(late, words)]}
+      pills={[latePill(open?.late, words)]}
       status={statusPill(t, status)}
       onPress={() => go.to(...linkOf(row))}
     />

@@ -1,4 +1,4 @@
-import { recordsOf } from '../support/server.js';
+import { local, recordsOf, runJob } from '../support/server.js';
 import { addShift, dayLeave, grantLeave, scanAt, send } from '../support/steps.js';
 import { APP_URL, DESK } from './support/browser.js';
 import { expect, moveClockTo, test } from './support/fixtures.js';
@@ -107,6 +107,7 @@ test('the board turns Late and Absent as time passes, with no write', async ({ c
   await addShift(company, ada, '2026-06-10 11:49-17:00');
   await addShift(company, ben, '2026-06-10 06:00-12:00');
   await grantLeave(company, cem, dayLeave('2026-06-10'));
+  await runJob('refreshBoard', local('2026-06-09 12:00'));
   const phone = await open(company.manager);
   moveClockTo('2026-06-10 11:59');
   await phone.page.clock.install();

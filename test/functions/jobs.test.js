@@ -26,10 +26,10 @@ describe('a reminder', () => {
     const token = newId();
     await addShift(company, person, '2026-06-10 09:00-17:00');
     await company.docs.members.doc(person.id).update({ push_token: token, language: 'tr' });
-    await runJob('sendReminders', local('2026-06-10 07:59'));
+    await runJob('followShifts', local('2026-06-10 07:59'));
     expect(await kinds()).toEqual([]);
 
-    await runTwiceAtOnce('sendReminders', '2026-06-10 08:00');
+    await runTwiceAtOnce('followShifts', '2026-06-10 08:00');
     expect(await kinds()).toEqual(['reminder']);
     expect(adapters.push.sentTo(token)).toMatchObject([
       { memberId: person.id, body: '10 Haz Çar, 09:00–17:00' },
@@ -39,18 +39,27 @@ describe('a reminder', () => {
   test('follows a changed shift', async () => {
     const replaces = await addShift(company, person, '2026-06-10 09:00-17:00');
     await addShift(company, person, '2026-06-10 12:00-20:00', { replaces });
-    await runJob('sendReminders', local('2026-06-10 08:00'));
+    await runJob('followShifts', local('2026-06-10 08:00'));
     expect(await kinds()).toEqual([]);
-    await runJob('sendReminders', local('2026-06-10 11:00'));
+    await runJob('followShifts', local('2026-06-10 11:00'));
     expect(await kinds()).toEqual(['reminder']);
+  });
+
+  test('is not sent again for a shift that keeps its times, and an absence still follows', async () => {
+    const replaces = await addShift(company, person, '2026-06-10 09:00-17:00');
+    await runJob('followShifts', local('2026-06-10 08:00'));
+    await addShift(company, person, '2026-06-10 09:00-17:00', { replaces, type: 'evening' });
+    for (const time of ['08:30', '17:00'])
+      await runJob('followShifts', local(`2026-06-10 ${time}`));
+    expect(await kinds()).toEqual(['absent', 'reminder']);
   });
 
   test('is dropped when the job is a day late, or the member is on leave', async () => {
     await addShift(company, person, '2026-06-10 09:00-17:00');
     await addShift(company, person, '2026-06-11 09:00-17:00');
     await grantLeave(company, person, dayLeave('2026-06-11'));
-    await runJob('sendReminders', local('2026-06-11 08:00'));
-    expect(await kinds()).toEqual([]);
+    await runJob('followShifts', local('2026-06-11 08:00'));
+    expect(await kinds()).toEqual(['absent']);
   });
 });
 
@@ -77,10 +86,10 @@ test('an absence is reported once, after the date’s last shift', async () => {
     await addShift(company, who, '2026-06-10 18:00-21:00');
   }
   await scanAt(company, present, '2026-06-10 18:00');
-  await runJob('reportAbsences', local('2026-06-10 20:59'));
+  await runJob('followShifts', local('2026-06-10 20:59'));
   expect(await kinds()).toEqual([]);
 
-  await runTwiceAtOnce('reportAbsences', '2026-06-11 21:00');
+  await runTwiceAtOnce('followShifts', '2026-06-11 21:00');
   expect([await kinds(), await kinds(present)]).toEqual([['absent'], []]);
 });
 

@@ -37,20 +37,16 @@ test('every source of the app is open to those who watch it, and a manager’s t
     ['decidedLeave', id],
   ];
   const forManagers = [
-    ['all', 'members'],
+    ['all', 'directory'],
     ['announcements'],
     ['announcements', ['*', 'another-branch']],
     ['approvedLeave', day, day],
-    ['all', 'presence'],
+    ['board'],
     ['audit'],
     ['decidedLeave'],
-
     ['openTickets'],
-
     ['pending', 'corrections'],
-
     ['shifts', day, day, company.branch.id],
-    ['shiftsEndingAfter', 0, [day]],
     ['tickets'],
   ];
   const sourcesOf = (caller) => sourcesFor({ companyId: company.id, memberId: caller.id });

@@ -1,5 +1,6 @@
-import { AWAY } from '@tallydoor/functions/domain/presence';
+import { entryField } from '@tallydoor/functions/domain/pageFormat';
 import { act } from '@testing-library/react-native';
+import { omit } from 'es-toolkit';
 import { Text } from '../../components/common/Text';
 import { sample, sampleRecords } from './support/fakeBackend';
 import { openApp, settle } from './support/openApp';
@@ -22,7 +23,9 @@ test('the timer redraws only itself', async () => {
 test('one scan redraws one row of the board', async () => {
   const backend = await openApp('Board', { account: sample.manager });
   const names = sampleRecords('members').map(({ name }) => name);
+  const field = entryField(sample.staff.memberId);
+  const page = sampleRecords('board').find((one) => one[field]);
   Text.mockClear();
-  await act(async () => backend.change(`presence/${sample.staff.memberId}`, AWAY));
+  await act(async () => backend.change(`board/${page.id}`, omit(page, [field])));
   expect(drawnTexts().filter((text) => names.includes(text))).toEqual(['Sam Okafor']);
 });

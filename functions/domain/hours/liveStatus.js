@@ -1,39 +1,30 @@
-import { sumBy } from 'es-toolkit';
 import { contains } from '../spans.js';
-import { dateAt } from '../time.js';
-import { dayFigures, isAbsent } from './days.js';
+import { dateAt, instantAt } from '../time.js';
 import { lateMinutes } from './late.js';
 import { dayLeaveOn, endOfHourlyLeave } from './leaveCover.js';
 
 /**
- * A member's line on the live board: the first of working, leave, late, absent and off that holds.
- * `shifts` and `leave` are those that reach into today, in time order.
+ * Gives a function that reads a member's board line at `now`. Their status is the first of
+ * working, leave, late, absent and off that holds.
  */
-export function liveStatus({ open, auto_close_at, recent }, { shifts, leave }, { now, company }) {
-  const sessions = open ? [...recent, open] : recent;
-  const records = { shifts, sessions, leave };
-  const today = dateAt(now, company.timezone);
-  const running = shifts.find((shift) => contains(shift, now));
-  const ended = shifts.findLast(
-    ({ end }) => end <= now && dateAt(end - 1, company.timezone) === today,
-  );
-  const shift = running ?? shifts.find(({ start }) => start > now) ?? ended;
+export function liveStatusAt(now, { timezone, grace_minutes }) {
+  const today = dateAt(now, timezone);
+  const midnight = instantAt(today, '00:00', timezone);
+  const arrivingNow = { check_in: now, check_out: null, grace_minutes };
 
-  if (open && now < auto_close_at) {
-    const late = sumBy(sessions, (session) =>
-      session.date === open.date ? session.late_minutes : 0,
-    );
-    return { status: 'working', shift, late, open };
-  }
-  if (dayLeaveOn(running?.date ?? today, leave) || endOfHourlyLeave(now, leave) > now) {
-    return { status: 'leave', shift };
-  }
-  const arrivingNow = { check_in: now, check_out: null, grace_minutes: company.grace_minutes };
-  if (lateMinutes(arrivingNow, records) > 0) return { status: 'late', shift };
+  return ({ open, shifts, leave }) => {
+    const running = shifts.find((shift) => contains(shift, now));
+    const coming = shifts.find(({ date, start }) => date === today && start > now);
+    const ended = shifts.findLast(({ end }) => midnight < end && end <= now);
+    const shift = running ?? coming ?? ended;
 
-  const hasComeSince = sessions.some((session) => session.check_out > ended?.start);
-  if (ended && !hasComeSince && isAbsent(dayFigures(records)[ended.date], now)) {
-    return { status: 'absent', shift: ended };
-  }
-  return { status: 'off', shift };
+    if (now < open?.until) return { status: 'working', shift, open };
+    if (dayLeaveOn(running?.date ?? today, leave) || endOfHourlyLeave(now, leave) > now) {
+      return { status: 'leave', shift };
+    }
+    if (!running?.attended && lateMinutes(arrivingNow, { shifts, sessions: [], leave }) > 0) {
+      return { status: 'late', shift };
+    }
+    return ended?.missed ? { status: 'absent', shift: ended } : { status: 'off', shift };
+  };
 }

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { dirname } from 'node:path';
-import { orderBy } from 'es-toolkit';
+import { compact, orderBy } from 'es-toolkit';
 
 export const sample = JSON.parse(readFileSync('.local/sample.json'));
 
@@ -23,6 +23,12 @@ function find(documents, { collection, where = [], orderBy: [field, direction] =
   return orderBy(records, [field], [direction ?? 'asc']).slice(0, limit);
 }
 
+function read(documents, source) {
+  if (source.collection) return find(documents, source);
+  if (source.document) return recordAt(documents, source.document);
+  return compact(source.documents.map((path) => recordAt(documents, path)));
+}
+
 export const sampleRecords = (name, ...where) =>
   find(sample.documents, { collection: `companies/${sample.manager.companyId}/${name}`, where });
 
@@ -38,13 +44,9 @@ export function createFakeBackend({ account = null, replies = {}, reportFor }) {
       listener(account);
     },
     watch(source, report) {
-      const tell = () => {
-        const data = source.document
-          ? recordAt(documents, source.document)
-          : find(documents, source);
-        report(reportFor?.(source) ?? { status: 'live', data });
-      };
-      watchers.set(tell, source.document ?? source.collection);
+      const tell = () =>
+        report(reportFor?.(source) ?? { status: 'live', data: read(documents, source) });
+      watchers.set(tell, source.documents ?? [source.document ?? source.collection]);
       tell();
       return () => watchers.delete(tell);
     },
@@ -52,7 +54,9 @@ export function createFakeBackend({ account = null, replies = {}, reportFor }) {
     change(name, fields) {
       const path = `companies/${sample.manager.companyId}/${name}`;
       documents[path] = fields;
-      watchers.forEach((watched, tell) => [path, dirname(path)].includes(watched) && tell());
+      for (const [tell, watched] of watchers) {
+        if (watched.includes(path) || watched.includes(dirname(path))) tell();
+      }
     },
     call: jest.fn(async (name) => ({ ...answers[name], server_time: Date.now() })),
     write: jest.fn(async () => {}),
