@@ -10,3 +10,9 @@ export const withRecord = (records, kind, record) => ({
   ...records,
   [kind]: [...withoutRecord(records, kind, record.id)[kind], record],
 });
+
+/** Gives the very same record when it has these values already, which makes comparing it free. */
+export const withFields = (record, fields) =>
+  Object.keys(fields).every((name) => record[name] === fields[name])
+    ? record
+    : { ...record, ...fields };

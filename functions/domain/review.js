@@ -1,4 +1,5 @@
 import { groupBy, sumBy } from 'es-toolkit';
+import { withFields } from './records.js';
 import { isOpen } from './spans.js';
 
 const FLAGS = ['auto_closed', 'doubtful_check_out', 'in_outside_m', 'out_outside_m'];
@@ -26,10 +27,9 @@ export function reviewMarker(sessions) {
       session === ofDate.findLast((one) => !isOpen(one)) &&
       !ofDate.some((one) => one.accepted?.overtime >= overtime);
     const hasNewFlag = flagsOf(session).some((flag) => !session.accepted?.flags.includes(flag));
-    return {
-      ...session,
+    return withFields(session, {
       needs_review: hasLongOvertime || hasNewFlag,
       unreviewed_overtime: hasLongOvertime ? overtime : 0,
-    };
+    });
   };
 }

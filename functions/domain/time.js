@@ -21,12 +21,15 @@ const offsetsOf = memoize((timezone) => {
   };
 });
 
-const wallClock = (instant, timezone) =>
-  new Date(instant + offsetsOf(timezone)(instant) * MINUTE).toISOString();
+const wallTime = (instant, timezone) => instant + offsetsOf(timezone)(instant) * MINUTE;
 
-export const dateAt = (instant, timezone) => wallClock(instant, timezone).slice(0, 10);
+const dateOfDay = memoize((day) => new Date(day * DAY).toISOString().slice(0, 10));
 
-export const clockAt = (instant, timezone) => wallClock(instant, timezone).slice(11, 16);
+export const dateAt = (instant, timezone) =>
+  dateOfDay(Math.floor(wallTime(instant, timezone) / DAY));
+
+export const clockAt = (instant, timezone) =>
+  new Date(wallTime(instant, timezone)).toISOString().slice(11, 16);
 
 /** A clock time that occurs twice means the first; one that is skipped moves forward. */
 export function instantAt(date, clock, timezone) {

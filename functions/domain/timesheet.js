@@ -1,12 +1,13 @@
 // A timesheet is one member's month: { shifts, sessions, leave } and the `days` figured from them.
 // A work period that crosses a month's edge stands whole in both months, so each is right alone.
-import { groupBy, pickBy, sortBy, uniq, uniqBy } from 'es-toolkit';
+import { flatMap, groupBy, memoize, pickBy, sortBy, uniq, uniqBy } from 'es-toolkit';
 import { firstOfMonth, lastOfMonth, monthOf, monthsFrom, plusDays } from './calendar.js';
 import { closeForgotten, occupiedSpan } from './hours/autoClose.js';
 import { dayFigures } from './hours/days.js';
 import { lateMinutes } from './hours/late.js';
 import { workPeriods } from './hours/periods.js';
 import { workedShares } from './hours/worked.js';
+import { withFields } from './records.js';
 import { reviewMarker } from './review.js';
 import { isOpen, overlaps } from './spans.js';
 
@@ -22,7 +23,7 @@ const inTimeOrder = ({ shifts, sessions, leave }) => ({
 export function mergeRecords(timesheets) {
   const gather = (kind) =>
     uniqBy(
-      timesheets.flatMap((timesheet) => timesheet[kind]),
+      flatMap(timesheets, (timesheet) => timesheet[kind]),
       (record) => record.id,
     );
   return inTimeOrder({
@@ -34,16 +35,17 @@ export function mergeRecords(timesheets) {
 
 function withFigures(period, records) {
   const shares = workedShares(period);
-  const sessions = period.sessions.map((session, index) => ({
-    ...session,
-    date: period.date,
-    late_minutes: lateMinutes(session, records),
-    ...shares[index],
-  }));
+  const sessions = period.sessions.map((session, index) =>
+    withFields(session, {
+      date: period.date,
+      late_minutes: lateMinutes(session, records),
+      ...shares[index],
+    }),
+  );
   return { ...period, sessions };
 }
 
-const sessionsOf = (periods) => periods.flatMap((period) => period.sessions);
+const sessionsOf = (periods) => flatMap(periods, (period) => period.sessions);
 
 /** Works out every figure from one member's records. */
 export function calculate(unordered, timezone) {
@@ -69,13 +71,16 @@ export function withinMonth({ shifts, sessions, days }, month) {
   };
 }
 
+/** The next month holds the shifts of a month's last day too, since they can run into it. */
+export const monthsHolding = memoize((date) => monthsFrom(date, plusDays(date, 1)));
+
 /** The records of one date's periods, with the shifts that an open session may still run into. */
 function bundleOf(periods, allShifts) {
   const sessions = sessionsOf(periods);
   const open = sessions.find(isOpen);
   const reach = open && occupiedSpan(open, allShifts);
   const shifts = [
-    ...periods.flatMap((period) => period.shifts),
+    ...flatMap(periods, (period) => period.shifts),
     ...allShifts.filter((shift) => open && overlaps(reach, shift)),
   ];
   const months = uniq([periods[0], ...shifts].map(({ date }) => monthOf(date)));
@@ -91,13 +96,15 @@ export function splitByMonth({ shifts, leave, periods, days }) {
 
   const timesheetOf = (month) => {
     const kept = bundles.filter((bundle) => bundle.months.includes(month));
-    const joined = new Set(kept.flatMap((bundle) => bundle.shifts));
-    const keptShifts = shifts.filter((shift) => monthOf(shift.date) === month || joined.has(shift));
+    const joined = new Set(flatMap(kept, (bundle) => bundle.shifts));
+    const keptShifts = shifts.filter(
+      (shift) => monthsHolding(shift.date).includes(month) || joined.has(shift),
+    );
     const dates = [firstOfMonth(month), lastOfMonth(month), ...keptShifts.map(({ date }) => date)];
     dates.sort();
     return {
       shifts: keptShifts,
-      sessions: kept.flatMap((bundle) => bundle.sessions),
+      sessions: flatMap(kept, (bundle) => bundle.sessions),
       leave: leaveReach
         .filter(({ entry, from }) => from <= dates.at(-1) && dates[0] <= entry.to)
         .map(({ entry }) => entry),
@@ -106,9 +113,9 @@ export function splitByMonth({ shifts, leave, periods, days }) {
   };
 
   const months = uniq([
-    ...shifts.map((shift) => monthOf(shift.date)),
-    ...bundles.flatMap((bundle) => bundle.months),
-    ...leaveReach.flatMap(({ entry, from }) => monthsFrom(from, entry.to)),
+    ...flatMap(shifts, (shift) => monthsHolding(shift.date)),
+    ...flatMap(bundles, (bundle) => bundle.months),
+    ...flatMap(leaveReach, ({ entry, from }) => monthsFrom(from, entry.to)),
   ]);
   return Object.fromEntries(months.map((month) => [month, timesheetOf(month)]));
 }

@@ -15,7 +15,7 @@ import { refuse } from '../domain/refusal.js';
 import { fitShifts, isHitByLeave, patternOf, shiftFor, shiftOn } from '../domain/shifts.js';
 import { changeMany } from '../timesheets/changeMany.js';
 import { changeTimesheet } from '../timesheets/changeTimesheet.js';
-import { aroundDates } from '../timesheets/monthsToRead.js';
+import { reachOfShiftsOn } from '../timesheets/monthsToRead.js';
 import { notifyOfShifts } from './shiftNotices.js';
 
 const LONG_WORK = { timeoutSeconds: 300 };
@@ -23,11 +23,11 @@ const LONG_WORK = { timeoutSeconds: 300 };
 /** `plan(records, member)` gives the member's new `shifts`, those `changed`, and their result. */
 async function changeRota(context, { dates, change }, plan) {
   const { member_ids: memberIds, preview } = context.input;
-  const around = aroundDates(dates);
-  const scope = { memberIds, preview, around, recordsEach: dates.length };
+  const reach = reachOfShiftsOn(dates, context.now);
+  const scope = { memberIds, preview, reach, recordsEach: dates.length };
   const results = await changeMany(context, scope, async (txn, member) => {
     let planned;
-    await changeTimesheet(txn, context, { memberId: member.id, around }, (records) => {
+    await changeTimesheet(txn, context, { memberId: member.id, ...reach }, (records) => {
       planned = plan(records, member);
       return { ...records, shifts: planned.shifts };
     });

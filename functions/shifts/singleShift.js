@@ -6,8 +6,9 @@ import { idInput } from '../domain/inputs/common.js';
 import { shiftInput } from '../domain/inputs/shifts.js';
 import { withoutRecord, withRecord } from '../domain/records.js';
 import { refuse } from '../domain/refusal.js';
-import { obstacleTo, shiftFor, shiftOn } from '../domain/shifts.js';
+import { isRepeated, obstacleTo, shiftFor, shiftOn } from '../domain/shifts.js';
 import { changeTimesheet } from '../timesheets/changeTimesheet.js';
+import { readRecords } from '../timesheets/readRecords.js';
 import { notifyOfShifts } from './shiftNotices.js';
 
 const NOTICEABLE = ['start', 'end', 'type', 'break_minutes', 'break_mode', 'branch_id'];
@@ -44,8 +45,8 @@ export const saveShift = {
         shiftOn(input.date, input, company.timezone),
         input.request_id,
       );
-      const [existing] = await txn.read(docs.shifts.doc(shift.id));
-      if (existing?.request_id === input.request_id) return;
+      const { shifts } = await readRecords(txn, context, member.id, shift.date);
+      if (isRepeated(shift, shifts)) return;
 
       const old = input.replaces && (await txn.readExisting(docs.shifts.doc(input.replaces)));
       if (input.branch_id && input.branch_id !== old?.branch_id) {

@@ -12,18 +12,18 @@ const COMMITS_AT_ONCE = 8;
  * Runs `work(txn, member)` for many members, several to a commit, and gives the results in order.
  * Each member is changed whole or not at all. With `preview`, nothing is written.
  */
-export async function changeMany(context, { memberIds, around, recordsEach, preview }, work) {
+export async function changeMany(context, { memberIds, reach, recordsEach, preview }, work) {
   const { db, docs } = context;
   const refs = uniq(memberIds).map((id) => docs.members.doc(id));
   const size = Math.min(MOST_MEMBERS_PER_COMMIT, Math.ceil(RECORDS_PER_COMMIT / recordsEach));
-  if (refs.length > size && (await readAll(db, ...refs, { fieldMask: [] })).includes(null)) {
-    refuse('not-found');
-  }
+  // Runs beside the first reads, and ends before the first write.
+  const stored = refs.length > size ? readAll(db, ...refs, { fieldMask: [] }) : [];
 
   const changeGroup = (group) =>
     (preview ? rehearse : transact)(db, async (txn) => {
-      const reads = group.flatMap(({ id }) => timesheetReads(context, { memberId: id, around }));
-      await txn.read(...group, ...reads);
+      const reads = group.flatMap(({ id }) => timesheetReads(context, { memberId: id, ...reach }));
+      const [members] = await Promise.all([stored, txn.read(...group, ...reads)]);
+      if (members.includes(null)) refuse('not-found');
       return Promise.all(group.map(async (ref) => work(txn, await txn.readExisting(ref))));
     });
   const limited = limitAsync(changeGroup, COMMITS_AT_ONCE);

@@ -1,4 +1,4 @@
-import { isEqual, pick, union } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 import { timesheetRef } from '../core/documents.js';
 import { closeForgotten } from '../domain/hours/autoClose.js';
 import { requireUnlocked } from '../domain/locks.js';
@@ -11,7 +11,7 @@ import {
   withinMonth,
 } from '../domain/timesheet.js';
 import { packTimesheet, unpackTimesheet } from '../domain/timesheetFormat.js';
-import { monthsAround, withBoardMonths } from './monthsToRead.js';
+import { monthsToRead } from './monthsToRead.js';
 import { writeCopies } from './writeCopies.js';
 import { writePresence } from './writePresence.js';
 
@@ -19,23 +19,21 @@ import { writePresence } from './writePresence.js';
 const MOST_SESSIONS = 1000;
 
 /** What `changeTimesheet` will read, for a caller who wants it all in one round trip. */
-export const timesheetReads = ({ docs, now }, { memberId, around }) => [
+export const timesheetReads = ({ docs, now }, { memberId, ...reach }) => [
   docs.company,
   docs.presence.doc(memberId),
-  ...withBoardMonths(monthsAround(around), now).map((month) => timesheetRef(docs, memberId, month)),
+  ...monthsToRead(reach, now).map((month) => timesheetRef(docs, memberId, month)),
 ];
 
-function writeMonth(txn, { company, now }, { ref, memberId, month, stored, before }, after) {
-  if (!stored && after === EMPTY_TIMESHEET) return;
-  const packed = packTimesheet(after);
-  if (stored && isEqual(packed, pick(stored, Object.keys(packed)))) return;
+function writeMonth(txn, { company, now }, { ref, memberId, month, before }, after) {
+  if (isEqual(before, after)) return;
   if (after.sessions.length > MOST_SESSIONS) refuse('too-many-sessions');
 
   // A month also holds a few of its neighbours' records, which are not its to lock.
   if (!isEqual(withinMonth(before, month), withinMonth(after, month))) {
     requireUnlocked(company, [month], now);
   }
-  txn.set(ref, { ...packed, member_id: memberId, month });
+  txn.set(ref, { ...packTimesheet(after), member_id: memberId, month });
 }
 
 /**
@@ -43,16 +41,17 @@ function writeMonth(txn, { company, now }, { ref, memberId, month, stored, befor
  * the member's records near the instants in `around`, with forgotten sessions closed. Its result
  * is recalculated and written with every figure that it touches, and given back.
  */
-export async function changeTimesheet(txn, context, { memberId, around }, change) {
+export async function changeTimesheet(txn, context, target, change) {
   const { docs, now } = context;
-  const [company, presence] = await txn.read(...timesheetReads(context, { memberId, around }));
+  const { memberId } = target;
+  const [company, presence] = await txn.read(...timesheetReads(context, target));
 
-  async function applyTo(wanted) {
-    const months = withBoardMonths(wanted, now);
+  async function applyTo(reach) {
+    const months = monthsToRead(reach, now);
     const refs = months.map((month) => timesheetRef(docs, memberId, month));
     const loaded = (await txn.read(...refs)).map((stored, index) => {
       const before = unpackTimesheet(stored);
-      return { ref: refs[index], memberId, month: months[index], stored, before };
+      return { ref: refs[index], memberId, month: months[index], before };
     });
     const before = mergeRecords(loaded.map((timesheet) => timesheet.before));
     const changed = closeForgotten(change(closeForgotten(before, now)), now);
@@ -64,7 +63,7 @@ export async function changeTimesheet(txn, context, { memberId, around }, change
     if (beyond.length > 0) {
       const earlier = splitByMonth(calculate(before, company.timezone));
       const reached = beyond.filter((month) => !isEqual(earlier[month], byMonth[month]));
-      if (reached.length > 0) return applyTo(union(months, reached));
+      if (reached.length > 0) return applyTo({ months: [...months, ...reached] });
     }
 
     for (const one of loaded) {
@@ -75,5 +74,6 @@ export async function changeTimesheet(txn, context, { memberId, around }, change
     return after;
   }
 
-  return applyTo(monthsAround(presence?.open ? [...around, presence.open.check_in] : around));
+  const around = presence?.open ? [...target.around, presence.open.check_in] : target.around;
+  return applyTo({ ...target, around });
 }

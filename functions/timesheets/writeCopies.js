@@ -11,13 +11,18 @@ function writeRecords(txn, collection, memberId, before, after, extrasOf) {
   const earlier = new Map(before.map((record) => [record.id, record]));
   for (const record of after) {
     const old = earlier.get(record.id);
-    if (!old) {
-      txn.set(collection.doc(record.id), { ...record, ...extrasOf?.(record), member_id: memberId });
-    } else if (!isEqual(old, record)) {
-      const changes = pickBy(record, (value, field) => !isEqual(value, old[field]));
-      txn.patch(collection.doc(record.id), { ...changes, ...extrasOf?.(record, old) });
-    }
     earlier.delete(record.id);
+    if (old && isEqual(old, record)) continue;
+
+    // Which request made a record matters only in the timesheet.
+    const { id, request_id, ...fields } = record;
+    const extras = extrasOf?.(record, old);
+    if (old) {
+      const changes = pickBy(fields, (value, field) => !isEqual(value, old[field]));
+      txn.patch(collection.doc(id), { member_id: memberId, ...changes, ...extras });
+    } else {
+      txn.set(collection.doc(id), { member_id: memberId, ...fields, ...extras });
+    }
   }
   for (const id of earlier.keys()) txn.delete(collection.doc(id));
 }

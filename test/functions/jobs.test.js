@@ -49,8 +49,9 @@ describe('a reminder', () => {
     const replaces = await addShift(company, person, '2026-06-10 09:00-17:00');
     await runJob('followShifts', local('2026-06-10 08:00'));
     await addShift(company, person, '2026-06-10 09:00-17:00', { replaces, type: 'evening' });
-    for (const time of ['08:30', '17:00'])
+    for (const time of ['08:30', '17:00']) {
       await runJob('followShifts', local(`2026-06-10 ${time}`));
+    }
     expect(await kinds()).toEqual(['absent', 'reminder']);
   });
 

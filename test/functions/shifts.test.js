@@ -81,6 +81,33 @@ describe('bulk assign', () => {
     });
   });
 
+  test('finds a conflict across a month’s edge from either side, also far ahead', async () => {
+    const early = manager.at(local('2026-03-02 09:00'));
+    const night = await company.add('saveTemplate', { ...MORNING, start: '22:00', end: '09:30' });
+    const lastNight = { template_id: night.id, from: '2026-06-30', to: '2026-06-30' };
+    const firstMorning = { from: '2026-07-01', to: '2026-07-01' };
+    const countOf = async (callable, dates) =>
+      (await early.must(callable, assignment(dates))).results[0].count;
+
+    expect([
+      await countOf('assignShifts', lastNight),
+      await countOf('assignShifts', firstMorning),
+      await countOf('clearShifts', lastNight),
+      await countOf('assignShifts', firstMorning),
+      await countOf('assignShifts', lastNight),
+    ]).toEqual([1, 0, 1, 1, 0]);
+  });
+
+  test('changes nobody when one of many people is unknown', async () => {
+    const rows = range(30).map((number) => ({ name: 'Any', email: `${number}@example.com` }));
+    const { results } = await manager.must('importStaff', { rows });
+    const member_ids = [person.id, ...results.map(({ id }) => id), newId()];
+    expect(await manager.call('assignShifts', assignment({ member_ids }))).toEqual({
+      error: 'not-found',
+    });
+    expect(await shiftsOf()).toEqual([]);
+  });
+
   test('takes 92 days and 500 people, and no more', async () => {
     const { results } = await manager.must(
       'assignShifts',
