@@ -2,7 +2,7 @@ import { SECOND } from './time.js';
 
 export const WINDOW_LENGTH = 30 * SECOND;
 
-/** A kiosk calls in at every window. After this long without a call, its codes have run out. */
+/** After this long without a call, a kiosk's codes have run out. */
 export const KIOSK_SILENCE = 4 * WINDOW_LENGTH;
 
 const CODE = /^v1\.([A-Za-z\d][\w-]{0,99})\.([1-9]\d{0,11})\.([\w-]{22})$/;

@@ -1,4 +1,4 @@
-import { WINDOW_LENGTH, windowAt } from '@tallydoor/functions/domain/kioskCode';
+import { KIOSK_SILENCE, WINDOW_LENGTH, windowAt } from '@tallydoor/functions/domain/kioskCode';
 import { SECOND } from '@tallydoor/functions/domain/time';
 import { useEffect, useState } from 'react';
 import { keepScreenAwake } from '../../services/screenAwake.service';
@@ -6,12 +6,13 @@ import { useAdapters, useCall, useNow, useOnline } from '../common';
 
 const RETRY_AFTER = 5 * SECOND;
 
-/** Fetches codes ahead at each window, so that a missed fetch or two go unnoticed. */
+/** Fetches codes when half of them are used, so a connection may drop for a minute unnoticed. */
 export function useKioskCode() {
   const { backend } = useAdapters();
   const call = useCall();
   const isOnline = useOnline();
   const current = windowAt(useNow(WINDOW_LENGTH));
+  const lastCallTime = useNow(KIOSK_SILENCE / 2);
   const [supply, setSupply] = useState({ codes: [] });
   useEffect(() => keepScreenAwake(), []);
 
@@ -29,7 +30,7 @@ export function useKioskCode() {
       isCurrent = false;
       clearTimeout(retry);
     };
-  }, [backend, call, current, isOnline]);
+  }, [backend, call, lastCallTime, isOnline]);
 
   const code = isOnline && supply.codes.find(({ window }) => window === current)?.text;
   return { ...supply, code, isPaused: !isOnline || (!code && supply.hasFailed) };

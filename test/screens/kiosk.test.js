@@ -21,6 +21,13 @@ test('the kiosk stays awake, and changes its code every 30 seconds', async () =>
   expect(shownCode()).toBe(CODES[1]);
 });
 
+test('it calls in once a minute', async () => {
+  const { call } = await openKiosk();
+  call.mockClear();
+  for (let window = 0; window < 4; window += 1) await settle(30_000);
+  expect(call.mock.calls.filter(([name]) => name === 'getKioskCodes')).toHaveLength(2);
+});
+
 test('with no answer from the server it uses up its codes, pauses, and resumes', async () => {
   const backend = await openKiosk();
   backend.call.mockRejectedValue(new Error('No answer'));
