@@ -1,5 +1,5 @@
+import { PATIENCE } from '@tallydoor/functions/domain/patience';
 import { refuse } from '@tallydoor/functions/domain/refusal';
-import { SECOND } from '@tallydoor/functions/domain/time';
 import { httpsCallableFromURL } from 'firebase/functions';
 import { createAccountService } from './account.service';
 import { createDatabaseService } from './database.service';
@@ -13,7 +13,7 @@ export function createBackend({ auth, db, functions, functionsUrl }) {
     ...createDatabaseService(db),
 
     /** Gives the function's reply, which may be a refusal: `{ error }`. */
-    async call(name, input, { timeout = 30 * SECOND, onProgress } = {}) {
+    async call(name, input, { timeout = PATIENCE.usual, onProgress } = {}) {
       // The SDK would go on without a token if it could not renew one.
       const idToken = await account.refreshToken({ force: false });
       const url = `${functionsUrl}/api-${name}`;

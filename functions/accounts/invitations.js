@@ -6,6 +6,7 @@ import { passwordByCodeInput } from '../domain/inputs/accounts.js';
 import { idInput } from '../domain/inputs/common.js';
 import { invitationsInput } from '../domain/inputs/staffImport.js';
 import { awaitsLogin, isUninvited } from '../domain/members.js';
+import { PATIENCE } from '../domain/patience.js';
 import { codeOfRefusal, refuse } from '../domain/refusal.js';
 import { writeMember } from '../members/writeMember.js';
 import { claimLogin, findLogin, findMembership, memberRef, nullOn, tieLogin } from './logins.js';
@@ -15,7 +16,7 @@ import { issueCode, redeemCode, refuseCode, sendMail } from './mailedCodes.js';
 const MAILS_AT_ONCE = 3;
 
 async function invite(context, { id, name, email, language }) {
-  const { appUrl, auth, caller, company, db, docs, now } = context;
+  const { appUrl, auth, caller, company, docs, now } = context;
   // With no password, this login only keeps a stranger from opening one under the address.
   await auth.createUser({ email }).catch(nullOn('auth/email-already-exists'));
   const grant = { company_id: company.id, member_id: id };
@@ -23,7 +24,7 @@ async function invite(context, { id, name, email, language }) {
   const link = `${appUrl()}/accept-invitation?${new URLSearchParams({ email })}`;
   const values = { name, code, link, company: company.name, manager: caller.name };
   await sendMail(context, { to: email, language, kind: 'invitation', values });
-  await transact(db, async (txn) => {
+  await transact(context, async (txn) => {
     const member = await txn.readExisting(docs.members.doc(id));
     writeMember(txn, docs, { ...member, invited_at: now });
   });
@@ -37,7 +38,7 @@ export const tryToInvite = (context, member) =>
 export const inviteMembers = {
   access: managers,
   input: invitationsInput,
-  options: { timeoutSeconds: 300 },
+  patience: PATIENCE.long,
   async handle(context) {
     const { db, docs, input } = context;
     const found = await readAll(db, ...uniq(input.member_ids).map((id) => docs.members.doc(id)));
@@ -74,7 +75,7 @@ export const acceptInvitation = {
 
     const claims = await redeemCode(context, { ...input, purpose: 'invitation' }, checkStillOpen);
     const { uid } = await claimLogin(auth, existing, input);
-    await transact(db, async (txn) =>
+    await transact(context, async (txn) =>
       tieLogin(txn, db, uid, claims, await checkStillOpen(txn, claims)),
     );
     await auth.setCustomUserClaims(uid, claims);

@@ -25,13 +25,14 @@ async function readLedger(txn, ref, now) {
 }
 
 /** Makes a code and voids the earlier one of that `purpose` and `scope`. */
-export function issueCode({ db, now }, { email, purpose, scope = null, grant = {} }) {
+export function issueCode(context, { email, purpose, scope = null, grant = {} }) {
+  const { db, now } = context;
   const ref = serverDocs(db).mailedCodes(email);
   const code = randomCode('0123456789', MAILED_CODE_LENGTH);
   const salt = randomUUID();
   const entry = { purpose, scope, grant, salt, hash: digest(salt + code), tries: 0 };
 
-  return transact(db, async (txn) => {
+  return transact(context, async (txn) => {
     const ledger = await readLedger(txn, ref, now);
     if (ledger.sends >= SENDS_PER_DAY) refuse('too-many-codes');
     const others = ledger.codes.filter((old) => old.purpose !== purpose || old.scope !== scope);
@@ -42,14 +43,15 @@ export function issueCode({ db, now }, { email, purpose, scope = null, grant = {
 }
 
 /** Spends a code and gives its grant. If `check(txn, grant)` refuses, the code stays usable. */
-export async function redeemCode({ db, now }, { email, purpose, code }, check) {
+export async function redeemCode(context, { email, purpose, code }, check) {
+  const { db, now } = context;
   const ref = serverDocs(db).mailedCodes(email);
   const isMatch = (entry) =>
     entry.purpose === purpose && matchInConstantTime(entry.hash, digest(entry.salt + code));
   const tried = (entry) =>
     entry.purpose === purpose ? { ...entry, tries: entry.tries + 1 } : entry;
 
-  const grant = await transact(db, async (txn) => {
+  const grant = await transact(context, async (txn) => {
     const ledger = await readLedger(txn, ref, now);
     if (ledger.failures >= FAILURES_PER_DAY) refuse('too-many-tries');
     const match = ledger.codes.find(isMatch);

@@ -25,7 +25,7 @@ export const resetPassword = {
     await redeemCode(context, { ...input, purpose: 'reset' });
     const existing = (await findLogin(auth, input.email)) ?? refuseCode();
     const login = await claimLogin(auth, existing, input);
-    await transact(db, async (txn) => {
+    await transact(context, async (txn) => {
       const membership = await findMembership(txn, db, login.uid);
       const revokedAt = Date.parse(login.tokensValidAfterTime) / SECOND;
       if (membership) endSignInsBefore(txn, memberRef(db, membership.claims), revokedAt);

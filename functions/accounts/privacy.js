@@ -1,7 +1,7 @@
 import { omit, pick } from 'es-toolkit';
 import { admit, members, people } from '../core/access.js';
 import { companyDocs, findAll, readAll, serverDocs } from '../core/documents.js';
-import { transact } from '../core/transaction.js';
+import { inTransaction, transact } from '../core/transaction.js';
 import { loginDeletionInput } from '../domain/inputs/accounts.js';
 import { noInput } from '../domain/inputs/common.js';
 import { NO_LOGIN } from '../domain/members.js';
@@ -57,12 +57,10 @@ export const exportMyData = {
 export const endOtherSignIns = {
   access: members,
   input: noInput,
-  handle({ caller, db, docs, token }) {
+  handle: inTransaction((txn, { caller, docs, token }) => {
     requireFreshSignIn(token);
-    return transact(db, (txn) =>
-      endSignInsBefore(txn, docs.members.doc(caller.id), token.auth_time),
-    );
-  },
+    endSignInsBefore(txn, docs.members.doc(caller.id), token.auth_time);
+  }),
 };
 
 /** The company keeps the member's record, and can invite them again. */
@@ -73,7 +71,7 @@ export const deleteMyLogin = {
     const { auth, db, input, token } = context;
     if (input.email !== token.email) refuse('not-found');
     requireFreshSignIn(token);
-    await transact(db, async (txn) => {
+    await transact(context, async (txn) => {
       const { claims, member } = (await findMembership(txn, db, token.uid)) ?? {};
       txn.delete(serverDocs(db).login(token.uid));
       if (!member) return;

@@ -2,7 +2,7 @@ import { readOpenBranch } from '../company/branches.js';
 import { managers } from '../core/access.js';
 import { findAll, readAll } from '../core/documents.js';
 import { deleting } from '../core/plainRecords.js';
-import { transact } from '../core/transaction.js';
+import { inTransaction } from '../core/transaction.js';
 import { idInput } from '../domain/inputs/common.js';
 import { ALL_STAFF, announcementInput } from '../domain/inputs/messages.js';
 import { refuse } from '../domain/refusal.js';
@@ -17,22 +17,21 @@ function audienceOf(docs, { branch_id }) {
 export const postAnnouncement = {
   access: managers,
   input: announcementInput,
-  handle: (context) =>
-    transact(context.db, async (txn) => {
-      const { caller, docs, input, now } = context;
-      const ref = docs.announcements.doc(input.id);
-      if ((await txn.read(ref))[0]) return;
-      if (input.branch_id) await readOpenBranch(txn, docs, input.branch_id);
-      const origin = { author_id: caller.id, author: caller.name, created_at: now };
-      txn.set(ref, { ...input, ...origin, audience: input.branch_id ?? ALL_STAFF });
+  handle: inTransaction(async (txn, context) => {
+    const { caller, docs, input, now } = context;
+    const ref = docs.announcements.doc(input.id);
+    if ((await txn.read(ref))[0]) return;
+    if (input.branch_id) await readOpenBranch(txn, docs, input.branch_id);
+    const origin = { author_id: caller.id, author: caller.name, created_at: now };
+    txn.set(ref, { ...input, ...origin, audience: input.branch_id ?? ALL_STAFF });
 
-      txn.afterCommit(async () => {
-        const notice = { kind: 'announcement', values: { id: input.id, title: input.title } };
-        const readers = await findAll(audienceOf(docs, input).select('push_token', 'language'));
-        const others = readers.filter(({ id }) => id !== caller.id);
-        await Promise.all(others.map((reader) => tryToPush(context, reader, notice)));
-      });
-    }),
+    txn.afterCommit(async () => {
+      const notice = { kind: 'announcement', values: { id: input.id, title: input.title } };
+      const readers = await findAll(audienceOf(docs, input).select('push_token', 'language'));
+      const others = readers.filter(({ id }) => id !== caller.id);
+      await Promise.all(others.map((reader) => tryToPush(context, reader, notice)));
+    });
+  }),
 };
 
 export const deleteAnnouncement = deleting('announcements');

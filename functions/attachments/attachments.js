@@ -31,13 +31,14 @@ export const uploadAttachment = {
   access: members,
   input: uploadInput,
   options: FEW_AT_ONCE,
-  async handle({ caller, db, docs, files, input, now }) {
+  async handle(context) {
+    const { caller, docs, files, input, now } = context;
     const bytes = decodeFile(input.data);
     const ref = docs.attachments.doc(input.id);
     const file = { ...(await describe(bytes, input.name)), id: ref.id, path: ref.path };
 
     // The record comes first, so that the sweep knows of every file.
-    const isStored = await transact(db, async (txn) => {
+    const isStored = await transact(context, async (txn) => {
       const [earlier] = await txn.read(ref);
       if (earlier) {
         const isSame = earlier.member_id === caller.id && earlier.sha256 === file.sha256;

@@ -3,10 +3,11 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { admit, claimedMembers } from '../core/access.js';
 import { serverDocs } from '../core/documents.js';
 import { matchInConstantTime } from '../core/secrets.js';
-import { transact } from '../core/transaction.js';
+import { inTransaction } from '../core/transaction.js';
 import { isEmployedOn } from '../domain/employment.js';
 import { scanInput } from '../domain/inputs/kiosks.js';
 import { readKioskCode, windowAt } from '../domain/kioskCode.js';
+import { PATIENCE } from '../domain/patience.js';
 import { withRecord } from '../domain/records.js';
 import { refuse } from '../domain/refusal.js';
 import { closedSession, newSession, placeOfScan } from '../domain/sessions.js';
@@ -107,5 +108,6 @@ async function scan(txn, context) {
 export const recordScan = {
   access: claimedMembers,
   input: scanInput,
-  handle: (context) => transact(context.db, (txn) => scan(txn, context)),
+  patience: PATIENCE.scan,
+  handle: inTransaction(scan),
 };

@@ -1,7 +1,7 @@
 import { pick } from 'es-toolkit';
 import { managers } from '../core/access.js';
 import { serverDocs } from '../core/documents.js';
-import { transact } from '../core/transaction.js';
+import { inTransaction } from '../core/transaction.js';
 import { idInput } from '../domain/inputs/common.js';
 import { branchInput } from '../domain/inputs/company.js';
 import { refuse } from '../domain/refusal.js';
@@ -21,32 +21,28 @@ const kiosksAt = (docs, branchId) =>
 export const saveBranch = {
   access: managers,
   input: branchInput,
-  handle: ({ db, docs, input: branch }) =>
-    transact(db, async (txn) => {
-      const open = await txn.find(docs.branches.where('closed', '==', false));
-      if (
-        open.some(({ id, name }) => id !== branch.id && foldText(name) === foldText(branch.name))
-      ) {
-        refuse('name-taken', { field: 'name' });
-      }
-      txn.set(docs.branches.doc(branch.id), { ...branch, closed: false });
-      for (const kiosk of await txn.find(kiosksAt(docs, branch.id))) {
-        txn.patch(serverDocs(db).kioskSecret(kiosk.id), { branch: kioskCopyOf(branch) });
-      }
-    }),
+  handle: inTransaction(async (txn, { db, docs, input: branch }) => {
+    const open = await txn.find(docs.branches.where('closed', '==', false));
+    if (open.some(({ id, name }) => id !== branch.id && foldText(name) === foldText(branch.name))) {
+      refuse('name-taken', { field: 'name' });
+    }
+    txn.set(docs.branches.doc(branch.id), { ...branch, closed: false });
+    for (const kiosk of await txn.find(kiosksAt(docs, branch.id))) {
+      txn.patch(serverDocs(db).kioskSecret(kiosk.id), { branch: kioskCopyOf(branch) });
+    }
+  }),
 };
 
 /** A closed branch leaves the lists, and keeps its name for the records made there. */
 export const closeBranch = {
   access: managers,
   input: idInput,
-  handle: ({ db, docs, input: { id } }) =>
-    transact(db, async (txn) => {
-      await txn.readExisting(docs.branches.doc(id));
-      const staff = docs.members.where('branch_id', '==', id).where('active', '==', true);
-      if ((await txn.exists(staff)) || (await txn.exists(kiosksAt(docs, id)))) {
-        refuse('branch-in-use');
-      }
-      txn.patch(docs.branches.doc(id), { closed: true });
-    }),
+  handle: inTransaction(async (txn, { docs, input: { id } }) => {
+    await txn.readExisting(docs.branches.doc(id));
+    const staff = docs.members.where('branch_id', '==', id).where('active', '==', true);
+    if ((await txn.exists(staff)) || (await txn.exists(kiosksAt(docs, id)))) {
+      refuse('branch-in-use');
+    }
+    txn.patch(docs.branches.doc(id), { closed: true });
+  }),
 };

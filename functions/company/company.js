@@ -4,7 +4,7 @@ import { findMembership, tieLogin } from '../accounts/logins.js';
 import { audit } from '../audit/audit.js';
 import { managers, people } from '../core/access.js';
 import { companyDocs } from '../core/documents.js';
-import { transact } from '../core/transaction.js';
+import { inTransaction, transact } from '../core/transaction.js';
 import { companySettingsInput, newCompanyInput } from '../domain/inputs/company.js';
 import { newMember } from '../domain/members.js';
 import { refuse } from '../domain/refusal.js';
@@ -36,7 +36,7 @@ export const createCompany = {
   async handle(context) {
     const { auth, db, token } = context;
     if (!token.email_verified) refuse('email-unconfirmed');
-    const claims = await transact(db, async (txn) => {
+    const claims = await transact(context, async (txn) => {
       // One login has one company, so a second call finishes the first.
       const membership = await findMembership(txn, db, token.uid);
       return membership?.member.active ? membership.claims : found(txn, context);
@@ -56,19 +56,18 @@ async function hasTimeRecords(txn, { sessions, shifts, leaveRequests }) {
 export const saveCompanySettings = {
   access: managers,
   input: companySettingsInput,
-  handle: (context) =>
-    transact(context.db, async (txn) => {
-      const { docs, input } = context;
-      const company = await txn.readExisting(docs.company);
-      if (input.timezone !== company.timezone && (await hasTimeRecords(txn, docs))) {
-        refuse('timezone-fixed', { field: 'timezone' });
-      }
-      const changed = Object.keys(input).filter((key) => input[key] !== company[key]);
-      if (changed.length === 0) return;
-      txn.patch(docs.company, input);
-      const [before, after] = [company, input].map((settings) => ({
-        settings: pick(settings, changed),
-      }));
-      await audit(txn, context, 'settings_changed', { before, after });
-    }),
+  handle: inTransaction(async (txn, context) => {
+    const { docs, input } = context;
+    const company = await txn.readExisting(docs.company);
+    if (input.timezone !== company.timezone && (await hasTimeRecords(txn, docs))) {
+      refuse('timezone-fixed', { field: 'timezone' });
+    }
+    const changed = Object.keys(input).filter((key) => input[key] !== company[key]);
+    if (changed.length === 0) return;
+    txn.patch(docs.company, input);
+    const [before, after] = [company, input].map((settings) => ({
+      settings: pick(settings, changed),
+    }));
+    await audit(txn, context, 'settings_changed', { before, after });
+  }),
 };

@@ -15,7 +15,7 @@ export async function forEachDue(adapters, { collection, field }, work) {
   const { db, now } = adapters;
   const handle = limitAsync(async ({ ref }) => {
     const context = { ...adapters, docs: companyDocs(db, ref.parent.parent.id) };
-    await transact(db, async (txn) => {
+    await transact(context, async (txn) => {
       const [record] = await txn.read(ref, context.docs.company);
       // Another run may have got there first.
       if ((record?.[field] ?? Infinity) <= now) await work(txn, context, record);

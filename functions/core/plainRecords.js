@@ -1,20 +1,18 @@
 // Callables for records that a manager keeps, and that no stored figure depends on.
 import { idInput } from '../domain/inputs/common.js';
 import { managers } from './access.js';
+import { inTransaction } from './transaction.js';
 
 export const saving = (collection, schema, idOf = (record) => record.id) => ({
   access: managers,
   input: schema,
-  async handle({ docs, input }) {
-    const { id, ...fields } = input;
-    await docs[collection].doc(idOf(input)).set(fields);
-  },
+  handle: inTransaction((txn, { docs, input }) =>
+    txn.set(docs[collection].doc(idOf(input)), input),
+  ),
 });
 
 export const deleting = (collection) => ({
   access: managers,
   input: idInput,
-  async handle({ docs, input }) {
-    await docs[collection].doc(input.id).delete();
-  },
+  handle: inTransaction((txn, { docs, input }) => txn.delete(docs[collection].doc(input.id))),
 });

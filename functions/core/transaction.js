@@ -74,17 +74,22 @@ class Transaction {
 }
 
 /** Runs `work(txn)`, perhaps several times. If it throws, nothing is written. */
-export async function transact(db, work) {
+export async function transact({ db, deadline }, work) {
   const { result, followUps } = await db.runTransaction(async (native) => {
     const txn = new Transaction(native);
     const outcome = { result: await work(txn), followUps: txn.followUps };
+    deadline?.check();
     txn.flush();
     return outcome;
   });
+  deadline?.lift();
   await Promise.all(followUps.map((followUp) => followUp()));
   return result;
 }
 
+/** A handler that is one transaction: `work(txn, context)`. */
+export const inTransaction = (work) => (context) => transact(context, (txn) => work(txn, context));
+
 /** Runs `work(txn)` for its result alone: it takes no locks, and its writes are dropped. */
-export const rehearse = (db, work) =>
+export const rehearse = ({ db }, work) =>
   db.runTransaction((native) => work(new Transaction(native)), { readOnly: true });

@@ -1,6 +1,6 @@
 import { groupBy } from 'es-toolkit';
 import { managers } from '../core/access.js';
-import { transact } from '../core/transaction.js';
+import { inTransaction } from '../core/transaction.js';
 import { acceptanceInput } from '../domain/inputs/corrections.js';
 import { refuse } from '../domain/refusal.js';
 import { accepted } from '../domain/review.js';
@@ -29,11 +29,10 @@ export async function accept(txn, context, sessions) {
 export const acceptSessions = {
   access: managers,
   input: acceptanceInput,
-  handle: (context) =>
-    transact(context.db, async (txn) => {
-      const sessions = await txn.read(
-        ...context.input.ids.map((id) => context.docs.sessions.doc(id)),
-      );
-      await accept(txn, context, sessions.includes(null) ? refuse('not-found') : sessions);
-    }),
+  handle: inTransaction(async (txn, context) => {
+    const sessions = await txn.read(
+      ...context.input.ids.map((id) => context.docs.sessions.doc(id)),
+    );
+    await accept(txn, context, sessions.includes(null) ? refuse('not-found') : sessions);
+  }),
 };

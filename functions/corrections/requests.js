@@ -9,7 +9,7 @@ import {
   readCancellable,
   readUndecided,
 } from '../core/requests.js';
-import { rehearse, transact } from '../core/transaction.js';
+import { inTransaction, rehearse, transact } from '../core/transaction.js';
 import { monthOf } from '../domain/calendar.js';
 import { instantsOf, timesOf } from '../domain/corrections.js';
 import { idInput } from '../domain/inputs/common.js';
@@ -69,7 +69,7 @@ export async function fileRequest(
 
 /** Runs `work` unless the caller has sent this request before. */
 export const oncePerRequest = (work) => (context) =>
-  transact(context.db, async (txn) => {
+  transact(context, async (txn) => {
     const { caller, docs, input } = context;
     if (!(await isRepeat(txn, docs.corrections.doc(input.id), caller.id))) await work(txn, context);
   });
@@ -78,7 +78,7 @@ export const requestCorrection = {
   access: members,
   input: correctionInput,
   handle: oncePerRequest(async (txn, context) => {
-    const { caller, company, db, docs, input } = context;
+    const { caller, company, docs, input } = context;
     const { branch_id, session_id } = input;
     const session =
       session_id &&
@@ -87,7 +87,9 @@ export const requestCorrection = {
 
     // Tried out first, so that what could never be approved is refused now.
     const changes = { id: session_id ?? randomUUID(), branch_id, ...wanted };
-    const { after } = await rehearse(db, (trial) => applyTimes(trial, context, caller, changes));
+    const { after } = await rehearse(context, (trial) =>
+      applyTimes(trial, context, caller, changes),
+    );
     await fileRequest(txn, context, {
       date: (session ?? after).date,
       session,
@@ -110,12 +112,11 @@ export const questionDay = {
 export const cancelCorrection = {
   access: members,
   input: idInput,
-  handle: (context) =>
-    transact(context.db, async (txn) => {
-      const ref = context.docs.corrections.doc(context.input.id);
-      await readCancellable(txn, context, ref);
-      txn.patch(ref, { status: 'cancelled' });
-    }),
+  handle: inTransaction(async (txn, context) => {
+    const ref = context.docs.corrections.doc(context.input.id);
+    await readCancellable(txn, context, ref);
+    txn.patch(ref, { status: 'cancelled' });
+  }),
 };
 
 /** Sets only the times that were asked to change, so a check-out scanned since then stands. */
@@ -135,22 +136,21 @@ async function grant(txn, context, member, request) {
 export const decideCorrection = {
   access: managers,
   input: correctionDecisionInput,
-  handle: (context) =>
-    transact(context.db, async (txn) => {
-      const { docs, input } = context;
-      const ref = docs.corrections.doc(input.id);
-      const request = await readUndecided(txn, context, ref);
-      if (!request) return;
-      const member = await txn.readExisting(docs.members.doc(request.member_id));
-      const isApproved = input.decision === 'approved';
-      if (isApproved && request.wanted) await grant(txn, context, member, request);
-      txn.patch(ref, decisionBy(context, input));
-      notify(
-        txn,
-        context,
-        member,
-        isApproved ? 'correctionApproved' : 'correctionRejected',
-        pick(request, ['id', 'date']),
-      );
-    }),
+  handle: inTransaction(async (txn, context) => {
+    const { docs, input } = context;
+    const ref = docs.corrections.doc(input.id);
+    const request = await readUndecided(txn, context, ref);
+    if (!request) return;
+    const member = await txn.readExisting(docs.members.doc(request.member_id));
+    const isApproved = input.decision === 'approved';
+    if (isApproved && request.wanted) await grant(txn, context, member, request);
+    txn.patch(ref, decisionBy(context, input));
+    notify(
+      txn,
+      context,
+      member,
+      isApproved ? 'correctionApproved' : 'correctionRejected',
+      pick(request, ['id', 'date']),
+    );
+  }),
 };

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { anyone, managers } from '../core/access.js';
 import { companyDocs, serverDocs } from '../core/documents.js';
 import { randomCode } from '../core/secrets.js';
-import { transact } from '../core/transaction.js';
+import { inTransaction, transact } from '../core/transaction.js';
 import { idInput } from '../domain/inputs/common.js';
 import { PAIRING_CODE_LENGTH, pairingInput } from '../domain/inputs/kiosks.js';
 import { refuse } from '../domain/refusal.js';
@@ -19,16 +19,15 @@ const lastingFrom = (now) => ({ expires_at: now + LIFETIME, purge_at: new Date(n
 export const issuePairingCode = {
   access: managers,
   input: idInput,
-  handle: ({ db, docs, input: { id }, now }) =>
-    transact(db, async (txn) => {
-      const kiosk = await txn.readExisting(docs.kiosks.doc(id));
-      if (kiosk.revoked) refuse('kiosk-revoked');
-      const code = randomCode(ALPHABET, PAIRING_CODE_LENGTH);
-      const codeRef = serverDocs(db).pairingCode(code);
-      txn.set(codeRef, { kiosk_id: id, ...lastingFrom(now) });
-      txn.patch(serverDocs(db).kioskSecret(id), { pairing_id: codeRef.id });
-      return { code, issued_at: now, expires_at: now + LIFETIME };
-    }),
+  handle: inTransaction(async (txn, { db, docs, input: { id }, now }) => {
+    const kiosk = await txn.readExisting(docs.kiosks.doc(id));
+    if (kiosk.revoked) refuse('kiosk-revoked');
+    const code = randomCode(ALPHABET, PAIRING_CODE_LENGTH);
+    const codeRef = serverDocs(db).pairingCode(code);
+    txn.set(codeRef, { kiosk_id: id, ...lastingFrom(now) });
+    txn.patch(serverDocs(db).kioskSecret(id), { pairing_id: codeRef.id });
+    return { code, issued_at: now, expires_at: now + LIFETIME };
+  }),
 };
 
 async function findKiosk(txn, { db, input, now }) {
@@ -52,7 +51,7 @@ export const pairKiosk = {
   async handle(context) {
     const { address, db, now } = context;
     const guessesRef = serverDocs(db).pairingGuesses(address);
-    const token = await transact(db, async (txn) => {
+    const token = await transact(context, async (txn) => {
       const [stored] = await txn.read(guessesRef);
       const guesses = stored?.expires_at > now ? stored : { wrong: 0, ...lastingFrom(now) };
       if (guesses.wrong >= GUESSES_PER_LIFETIME) refuse('too-many-guesses');

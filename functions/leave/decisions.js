@@ -2,7 +2,7 @@ import { pick } from 'es-toolkit';
 import { audit } from '../audit/audit.js';
 import { managers } from '../core/access.js';
 import { decisionBy, isRepeat, readUndecided } from '../core/requests.js';
-import { transact } from '../core/transaction.js';
+import { inTransaction } from '../core/transaction.js';
 import { enteredLeaveInput, leaveDecisionInput, withdrawalInput } from '../domain/inputs/leave.js';
 import { checkApproval } from '../domain/leaveChecks.js';
 import { refuse } from '../domain/refusal.js';
@@ -44,48 +44,45 @@ async function approve(txn, context, member, request) {
 export const decideLeave = {
   access: managers,
   input: leaveDecisionInput,
-  handle: (context) =>
-    transact(context.db, async (txn) => {
-      const { docs, input } = context;
-      const request = await readUndecided(txn, context, docs.leaveRequests.doc(input.id));
-      if (!request) return;
-      const member = await txn.readExisting(docs.members.doc(request.member_id));
-      if (input.decision === 'rejected') {
-        await settle(txn, context, member, { ...request, ...decisionBy(context, input) });
-        return;
-      }
-      // Counted once more against today's rota, and then fixed.
-      const ticked = { ...request, ticks: input.ticks ?? request.ticks };
-      await approve(txn, context, member, await withCountedDays(txn, context, member, ticked));
-    }),
+  handle: inTransaction(async (txn, context) => {
+    const { docs, input } = context;
+    const request = await readUndecided(txn, context, docs.leaveRequests.doc(input.id));
+    if (!request) return;
+    const member = await txn.readExisting(docs.members.doc(request.member_id));
+    if (input.decision === 'rejected') {
+      await settle(txn, context, member, { ...request, ...decisionBy(context, input) });
+      return;
+    }
+    // Counted once more against today's rota, and then fixed.
+    const ticked = { ...request, ticks: input.ticks ?? request.ticks };
+    await approve(txn, context, member, await withCountedDays(txn, context, member, ticked));
+  }),
 };
 
 /** A manager's entry for someone, approved as it is made. */
 export const enterLeave = {
   access: managers,
   input: enteredLeaveInput,
-  handle: (context) =>
-    transact(context.db, async (txn) => {
-      const { docs, input } = context;
-      const member = await txn.readExisting(docs.members.doc(input.member_id));
-      if (await isRepeat(txn, docs.leaveRequests.doc(input.id), member.id)) return;
-      await requireImpartial(txn, context, member.id);
-      await approve(txn, context, member, await draftRequest(txn, context, member));
-    }),
+  handle: inTransaction(async (txn, context) => {
+    const { docs, input } = context;
+    const member = await txn.readExisting(docs.members.doc(input.member_id));
+    if (await isRepeat(txn, docs.leaveRequests.doc(input.id), member.id)) return;
+    await requireImpartial(txn, context, member.id);
+    await approve(txn, context, member, await draftRequest(txn, context, member));
+  }),
 };
 
 /** The status stays 'approved', since only a pending request can be cancelled. */
 export const withdrawLeave = {
   access: managers,
   input: withdrawalInput,
-  handle: (context) =>
-    transact(context.db, async (txn) => {
-      const { caller, docs, input, now } = context;
-      const request = await txn.readExisting(docs.leaveRequests.doc(input.id));
-      if (request.withdrawn) return;
-      if (request.status !== 'approved') refuse('not-approved');
-      const member = await txn.readExisting(docs.members.doc(request.member_id));
-      const withdrawn = { by: caller.id, by_name: caller.name, at: now, note: input.note };
-      await settle(txn, context, member, { ...request, withdrawn });
-    }),
+  handle: inTransaction(async (txn, context) => {
+    const { caller, docs, input, now } = context;
+    const request = await txn.readExisting(docs.leaveRequests.doc(input.id));
+    if (request.withdrawn) return;
+    if (request.status !== 'approved') refuse('not-approved');
+    const member = await txn.readExisting(docs.members.doc(request.member_id));
+    const withdrawn = { by: caller.id, by_name: caller.name, at: now, note: input.note };
+    await settle(txn, context, member, { ...request, withdrawn });
+  }),
 };

@@ -3,7 +3,7 @@ import { isEqual, partition } from 'es-toolkit';
 import { audit } from '../audit/audit.js';
 import { managers } from '../core/access.js';
 import { deleting, saving } from '../core/plainRecords.js';
-import { transact } from '../core/transaction.js';
+import { inTransaction, transact } from '../core/transaction.js';
 import {
   allowanceInput,
   balanceAdjustmentInput,
@@ -43,24 +43,20 @@ const readParties = (txn, { docs, input }) =>
 export const setAllowance = {
   access: managers,
   input: allowanceInput,
-  handle: (context) =>
-    transact(context.db, async (txn) => {
-      const { docs, input } = context;
-      const [member, type] = await readParties(txn, context);
-      const ledger = await readLedger(txn, docs, member.id);
-      const [[earlier], others] = partition(
-        ledger.allowances,
-        ({ type_id }) => type_id === type.id,
-      );
-      const [before, after] = [earlier?.days ?? null, input.days].map((days) => ({
-        allowance: { type_name: type.name, days },
-      }));
-      if (isEqual(before, after)) return;
+  handle: inTransaction(async (txn, context) => {
+    const { docs, input } = context;
+    const [member, type] = await readParties(txn, context);
+    const ledger = await readLedger(txn, docs, member.id);
+    const [[earlier], others] = partition(ledger.allowances, ({ type_id }) => type_id === type.id);
+    const [before, after] = [earlier?.days ?? null, input.days].map((days) => ({
+      allowance: { type_name: type.name, days },
+    }));
+    if (isEqual(before, after)) return;
 
-      const own = input.days === null ? [] : [{ type_id: type.id, days: input.days }];
-      txn.set(docs.leaveLedgers.doc(member.id), { ...ledger, allowances: [...others, ...own] });
-      await audit(txn, context, 'balance_allowance', { member, before, after });
-    }),
+    const own = input.days === null ? [] : [{ type_id: type.id, days: input.days }];
+    txn.set(docs.leaveLedgers.doc(member.id), { ...ledger, allowances: [...others, ...own] });
+    await audit(txn, context, 'balance_allowance', { member, before, after });
+  }),
 };
 
 export async function addToBalance(txn, context, member, type, { id, year, days, reason }) {
@@ -77,7 +73,7 @@ export const adjustBalance = {
   access: managers,
   input: balanceAdjustmentInput,
   handle: (context) =>
-    transact(context.db, async (txn) =>
+    transact(context, async (txn) =>
       addToBalance(txn, context, ...(await readParties(txn, context)), context.input),
     ),
 };

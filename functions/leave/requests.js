@@ -1,7 +1,7 @@
 import { claimAttachments } from '../attachments/attachments.js';
 import { members, requireOwnerOrManager } from '../core/access.js';
 import { isRepeat, pendingRequest, readCancellable } from '../core/requests.js';
-import { rehearse, transact } from '../core/transaction.js';
+import { inTransaction, rehearse } from '../core/transaction.js';
 import { idInput } from '../domain/inputs/common.js';
 import { leavePlanInput, leaveRequestInput } from '../domain/inputs/leave.js';
 import { leavePeriod } from '../domain/leave.js';
@@ -37,36 +37,34 @@ export async function draftRequest(txn, context, member) {
 export const requestLeave = {
   access: members,
   input: leaveRequestInput,
-  handle: (context) =>
-    transact(context.db, async (txn) => {
-      const { caller, docs, input } = context;
-      if (await isRepeat(txn, docs.leaveRequests.doc(input.id), caller.id)) return;
-      const request = await draftRequest(txn, context, caller);
-      await storeRequest(txn, context, caller, request);
-      await notifyManagers(txn, context, 'leaveRequested', noticeValues(request));
-    }),
+  handle: inTransaction(async (txn, context) => {
+    const { caller, docs, input } = context;
+    if (await isRepeat(txn, docs.leaveRequests.doc(input.id), caller.id)) return;
+    const request = await draftRequest(txn, context, caller);
+    await storeRequest(txn, context, caller, request);
+    await notifyManagers(txn, context, 'leaveRequested', noticeValues(request));
+  }),
 };
 
 export const cancelLeave = {
   access: members,
   input: idInput,
-  handle: (context) =>
-    transact(context.db, async (txn) => {
-      const request = await readCancellable(
-        txn,
-        context,
-        context.docs.leaveRequests.doc(context.input.id),
-      );
-      await storeRequest(txn, context, context.caller, { ...request, status: 'cancelled' });
-    }),
+  handle: inTransaction(async (txn, context) => {
+    const request = await readCancellable(
+      txn,
+      context,
+      context.docs.leaveRequests.doc(context.input.id),
+    );
+    await storeRequest(txn, context, context.caller, { ...request, status: 'cancelled' });
+  }),
 };
 
 export const getLeavePlan = {
   access: members,
   input: leavePlanInput,
   handle(context) {
-    const { caller, db, input } = context;
+    const { caller, input } = context;
     requireOwnerOrManager(caller, input.member_id);
-    return rehearse(db, (txn) => readPlan(txn, context, input.member_id, input));
+    return rehearse(context, (txn) => readPlan(txn, context, input.member_id, input));
   },
 };

@@ -2,7 +2,7 @@ import { tryToInvite } from '../accounts/invitations.js';
 import { findMembership } from '../accounts/logins.js';
 import { managers } from '../core/access.js';
 import { forEachDue } from '../core/dueRecords.js';
-import { transact } from '../core/transaction.js';
+import { inTransaction, transact } from '../core/transaction.js';
 import { currentSpell, followedBy } from '../domain/employment.js';
 import { leavingInput, rejoiningInput } from '../domain/inputs/members.js';
 import { NO_LOGIN } from '../domain/members.js';
@@ -14,18 +14,17 @@ import { storeMember } from './storeMember.js';
 export const deactivateMember = {
   access: managers,
   input: leavingInput,
-  handle: (context) =>
-    transact(context.db, async (txn) => {
-      const { company, docs, input, now } = context;
-      const member = await txn.readExisting(docs.members.doc(input.id));
-      const { joined } = currentSpell(member);
-      if (input.left < joined) refuse('left-before-joining', { field: 'left' });
-      await storeMember(txn, context, member, {
-        ...member,
-        spells: followedBy(member.spells.slice(0, -1), { joined, left: input.left }),
-        active: member.active && input.left > dateAt(now, company.timezone),
-      });
-    }),
+  handle: inTransaction(async (txn, context) => {
+    const { company, docs, input, now } = context;
+    const member = await txn.readExisting(docs.members.doc(input.id));
+    const { joined } = currentSpell(member);
+    if (input.left < joined) refuse('left-before-joining', { field: 'left' });
+    await storeMember(txn, context, member, {
+      ...member,
+      spells: followedBy(member.spells.slice(0, -1), { joined, left: input.left }),
+      active: member.active && input.left > dateAt(now, company.timezone),
+    });
+  }),
 };
 
 async function stillHoldsLogin(txn, { company, db }, member) {
@@ -37,8 +36,8 @@ export const rehireMember = {
   access: managers,
   input: rejoiningInput,
   async handle(context) {
-    const { db, docs, input } = context;
-    const rehired = await transact(db, async (txn) => {
+    const { docs, input } = context;
+    const rehired = await transact(context, async (txn) => {
       const member = await txn.readExisting(docs.members.doc(input.id));
       if (member.active) return null;
       return storeMember(txn, context, member, {

@@ -1,7 +1,7 @@
 import { tryToInvite } from '../accounts/invitations.js';
 import { readOpenBranch } from '../company/branches.js';
 import { managers } from '../core/access.js';
-import { transact } from '../core/transaction.js';
+import { inTransaction, transact } from '../core/transaction.js';
 import { followedBy, inDateOrder } from '../domain/employment.js';
 import { idInput } from '../domain/inputs/common.js';
 import { memberInput } from '../domain/inputs/members.js';
@@ -25,10 +25,10 @@ export const saveMember = {
   access: managers,
   input: memberInput,
   async handle(context) {
-    const { caller, db, docs } = context;
+    const { caller, docs } = context;
     const { reason, ...details } = { ...context.input, pay: inDateOrder(context.input.pay) };
 
-    const { member, hasNewAddress } = await transact(db, async (txn) => {
+    const { member, hasNewAddress } = await transact(context, async (txn) => {
       const [before] = await txn.read(docs.members.doc(details.id));
       const isNew = (field) => details[field] !== null && details[field] !== before?.[field];
       if (isNew('branch_id')) await readOpenBranch(txn, docs, details.branch_id);
@@ -52,9 +52,8 @@ export const saveMember = {
 export const resetDevice = {
   access: managers,
   input: idInput,
-  handle: (context) =>
-    transact(context.db, async (txn) => {
-      const member = await txn.readExisting(context.docs.members.doc(context.input.id));
-      await storeMember(txn, context, member, { ...member, ...NO_DEVICE });
-    }),
+  handle: inTransaction(async (txn, context) => {
+    const member = await txn.readExisting(context.docs.members.doc(context.input.id));
+    await storeMember(txn, context, member, { ...member, ...NO_DEVICE });
+  }),
 };

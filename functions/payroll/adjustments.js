@@ -1,7 +1,7 @@
 import { audit } from '../audit/audit.js';
 import { managers } from '../core/access.js';
 import { isRepeat } from '../core/requests.js';
-import { transact } from '../core/transaction.js';
+import { inTransaction } from '../core/transaction.js';
 import { idInput } from '../domain/inputs/common.js';
 import { payAdjustmentInput } from '../domain/inputs/payroll.js';
 import { requireUnlocked } from '../domain/locks.js';
@@ -18,25 +18,23 @@ async function report(txn, context, kind, side, { member_id, month, amount, reas
 export const addPayAdjustment = {
   access: managers,
   input: payAdjustmentInput,
-  handle: (context) =>
-    transact(context.db, async (txn) => {
-      const { docs, input } = context;
-      const ref = docs.payAdjustments.doc(input.id);
-      if (await isRepeat(txn, ref, input.member_id)) return;
-      txn.set(ref, input);
-      await report(txn, context, 'adjustment_added', 'after', input);
-    }),
+  handle: inTransaction(async (txn, context) => {
+    const { docs, input } = context;
+    const ref = docs.payAdjustments.doc(input.id);
+    if (await isRepeat(txn, ref, input.member_id)) return;
+    txn.set(ref, input);
+    await report(txn, context, 'adjustment_added', 'after', input);
+  }),
 };
 
 export const removePayAdjustment = {
   access: managers,
   input: idInput,
-  handle: (context) =>
-    transact(context.db, async (txn) => {
-      const ref = context.docs.payAdjustments.doc(context.input.id);
-      const [adjustment] = await txn.read(ref);
-      if (!adjustment) return;
-      txn.delete(ref);
-      await report(txn, context, 'adjustment_removed', 'before', adjustment);
-    }),
+  handle: inTransaction(async (txn, context) => {
+    const ref = context.docs.payAdjustments.doc(context.input.id);
+    const [adjustment] = await txn.read(ref);
+    if (!adjustment) return;
+    txn.delete(ref);
+    await report(txn, context, 'adjustment_removed', 'before', adjustment);
+  }),
 };

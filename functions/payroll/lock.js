@@ -5,12 +5,12 @@ import { managers } from '../core/access.js';
 import { transact } from '../core/transaction.js';
 import { monthInput } from '../domain/inputs/common.js';
 import { refuse } from '../domain/refusal.js';
-import { SECOND } from '../domain/time.js';
+import { MINUTE } from '../domain/time.js';
 import { obstaclesToLock } from './obstacles.js';
 import { inspectDraft, WHOLE_COMPANY_WORK } from './runs.js';
 
 // If the function dies, the month opens again by itself, but never while the function may live.
-const LONGEST_HOLD = (WHOLE_COMPANY_WORK.timeoutSeconds + 60) * SECOND;
+const LONGEST_HOLD = WHOLE_COMPANY_WORK.patience + MINUTE;
 
 async function stopWrites(txn, { docs, now }, hold) {
   const [company, run] = await txn.read(docs.company, docs.payrollRuns.doc(hold.month));
@@ -42,9 +42,9 @@ async function letGo(txn, { docs }, hold) {
 export const lockPayroll = {
   access: managers,
   input: monthInput,
-  options: WHOLE_COMPANY_WORK,
+  ...WHOLE_COMPANY_WORK,
   async handle(context) {
-    const { company, db, now } = context;
+    const { company, now } = context;
     const { month } = context.input;
     if (company.locked_months.includes(month)) return;
     await closeForgottenSessions(context);
@@ -52,14 +52,14 @@ export const lockPayroll = {
     if ((await obstaclesToLock(context, month)).length > 0) refuse('lock-blocked');
 
     const hold = { id: randomUUID(), month, until: now + LONGEST_HOLD };
-    await transact(db, (txn) => stopWrites(txn, context, hold));
+    await transact(context, (txn) => stopWrites(txn, context, hold));
     try {
       const { is_outdated, obstacles } = await inspectDraft(context, month);
       if (obstacles.length > 0) refuse('lock-blocked');
       if (is_outdated) refuse('draft-outdated');
-      await transact(db, (txn) => seal(txn, context, hold));
+      await transact(context, (txn) => seal(txn, context, hold));
     } catch (error) {
-      await transact(db, (txn) => letGo(txn, context, hold));
+      await transact(context, (txn) => letGo(txn, context, hold));
       throw error;
     }
   },

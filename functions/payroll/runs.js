@@ -5,6 +5,7 @@ import { managers } from '../core/access.js';
 import { rehearse, transact } from '../core/transaction.js';
 import { monthInput } from '../domain/inputs/common.js';
 import { requireUnlocked } from '../domain/locks.js';
+import { PATIENCE } from '../domain/patience.js';
 import { refuse } from '../domain/refusal.js';
 import { differences, freshRows, rowsOfRun, storedRows } from './freshRows.js';
 import { obstaclesToLock } from './obstacles.js';
@@ -12,7 +13,7 @@ import { obstaclesToLock } from './obstacles.js';
 const ROWS_PER_COMMIT = 250;
 const COMMITS_AT_ONCE = 8;
 
-export const WHOLE_COMPANY_WORK = { timeoutSeconds: 300, concurrency: 2 };
+export const WHOLE_COMPANY_WORK = { patience: PATIENCE.long, options: { concurrency: 2 } };
 
 /**
  * A run is 'calculating' until its last row is stored, so one that is cut off never looks whole.
@@ -21,22 +22,22 @@ export const WHOLE_COMPANY_WORK = { timeoutSeconds: 300, concurrency: 2 };
 export const calculatePayroll = {
   access: managers,
   input: monthInput,
-  options: WHOLE_COMPANY_WORK,
+  ...WHOLE_COMPANY_WORK,
   async handle(context) {
-    const { company, db, docs, now } = context;
+    const { company, docs, now } = context;
     const { month } = context.input;
     const runRef = docs.payrollRuns.doc(month);
     const attempt = randomUUID();
     const commit = limitAsync(
       (write) =>
-        transact(db, async (txn) => {
+        transact(context, async (txn) => {
           if ((await txn.readExisting(runRef)).attempt !== attempt) refuse('run-replaced');
           write(txn);
         }),
       COMMITS_AT_ONCE,
     );
 
-    await transact(db, async (txn) => {
+    await transact(context, async (txn) => {
       requireUnlocked(await txn.readExisting(docs.company), [month], now);
       txn.set(runRef, { month, attempt, status: 'calculating', currency: company.currency });
     });
@@ -61,10 +62,12 @@ export const calculatePayroll = {
 export const getPayroll = {
   access: managers,
   input: monthInput,
-  options: WHOLE_COMPANY_WORK,
-  async handle({ db, docs, input: { month } }) {
+  ...WHOLE_COMPANY_WORK,
+  handle(context) {
+    const { docs } = context;
+    const { month } = context.input;
     // One snapshot, so that the rows are those of the run.
-    return rehearse(db, async (txn) => {
+    return rehearse(context, async (txn) => {
       const [run] = await txn.read(docs.payrollRuns.doc(month));
       if (!run || run.status === 'calculating') return { run, rows: [] };
       const rows = await txn.find(rowsOfRun(docs, month).select('member_id', 'summary'));
@@ -89,7 +92,7 @@ export async function inspectDraft(context, month) {
 export const checkPayroll = {
   access: managers,
   input: monthInput,
-  options: WHOLE_COMPANY_WORK,
+  ...WHOLE_COMPANY_WORK,
   async handle(context) {
     await closeForgottenSessions(context);
     return inspectDraft(context, context.input.month);

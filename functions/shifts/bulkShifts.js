@@ -11,14 +11,13 @@ import {
   weekOf,
 } from '../domain/calendar.js';
 import { assignInput, clearInput, copyWeekInput } from '../domain/inputs/shifts.js';
+import { PATIENCE } from '../domain/patience.js';
 import { refuse } from '../domain/refusal.js';
 import { fitShifts, isHitByLeave, patternOf, shiftFor, shiftOn } from '../domain/shifts.js';
 import { changeMany } from '../timesheets/changeMany.js';
 import { changeTimesheet } from '../timesheets/changeTimesheet.js';
 import { reachOfShiftsOn } from '../timesheets/monthsToRead.js';
 import { notifyOfShifts } from './shiftNotices.js';
-
-const LONG_WORK = { timeoutSeconds: 300 };
 
 /** `plan(records, member)` gives the member's new `shifts`, those `changed`, and their result. */
 async function changeRota(context, { dates, change }, plan) {
@@ -54,7 +53,7 @@ const addShifts = (context, dates, wantedFor) =>
 export const assignShifts = {
   access: managers,
   input: assignInput,
-  options: LONG_WORK,
+  patience: PATIENCE.long,
   async handle(context) {
     const { company, db, docs } = context;
     const { template_id, branch_id, from, to, weekdays } = context.input;
@@ -74,7 +73,7 @@ export const assignShifts = {
 export const copyWeek = {
   access: managers,
   input: copyWeekInput,
-  options: LONG_WORK,
+  patience: PATIENCE.long,
   handle(context) {
     const { from, to } = context.input;
     const { timezone } = context.company;
@@ -95,7 +94,7 @@ export const copyWeek = {
 export const clearShifts = {
   access: managers,
   input: clearInput,
-  options: LONG_WORK,
+  patience: PATIENCE.long,
   handle(context) {
     const dates = datesFrom(context.input.from, context.input.to);
     return changeRota(context, { dates, change: 'Removed' }, (records) => {

@@ -1,7 +1,7 @@
 import { isEqual, pick } from 'es-toolkit';
 import { readOpenBranch } from '../company/branches.js';
 import { managers } from '../core/access.js';
-import { transact } from '../core/transaction.js';
+import { inTransaction } from '../core/transaction.js';
 import { idInput } from '../domain/inputs/common.js';
 import { shiftInput } from '../domain/inputs/shifts.js';
 import { withoutRecord, withRecord } from '../domain/records.js';
@@ -36,34 +36,28 @@ async function give(txn, context, member, shift, replaced) {
 export const saveShift = {
   access: managers,
   input: shiftInput,
-  handle: (context) =>
-    transact(context.db, async (txn) => {
-      const { company, docs, input } = context;
-      const member = await txn.readExisting(docs.members.doc(input.member_id));
-      const shift = shiftFor(
-        member,
-        shiftOn(input.date, input, company.timezone),
-        input.request_id,
-      );
-      const { shifts } = await readRecords(txn, context, member.id, shift.date);
-      if (isRepeated(shift, shifts)) return;
+  handle: inTransaction(async (txn, context) => {
+    const { company, docs, input } = context;
+    const member = await txn.readExisting(docs.members.doc(input.member_id));
+    const shift = shiftFor(member, shiftOn(input.date, input, company.timezone), input.request_id);
+    const { shifts } = await readRecords(txn, context, member.id, shift.date);
+    if (isRepeated(shift, shifts)) return;
 
-      const old = input.replaces && (await txn.readExisting(docs.shifts.doc(input.replaces)));
-      if (input.branch_id && input.branch_id !== old?.branch_id) {
-        await readOpenBranch(txn, docs, input.branch_id);
-      }
-      const isOwn = old?.member_id === member.id;
-      if (old && !isOwn) await takeAway(txn, context, old);
-      await give(txn, context, member, shift, isOwn ? old : null);
-    }),
+    const old = input.replaces && (await txn.readExisting(docs.shifts.doc(input.replaces)));
+    if (input.branch_id && input.branch_id !== old?.branch_id) {
+      await readOpenBranch(txn, docs, input.branch_id);
+    }
+    const isOwn = old?.member_id === member.id;
+    if (old && !isOwn) await takeAway(txn, context, old);
+    await give(txn, context, member, shift, isOwn ? old : null);
+  }),
 };
 
 export const deleteShift = {
   access: managers,
   input: idInput,
-  handle: (context) =>
-    transact(context.db, async (txn) => {
-      const [shift] = await txn.read(context.docs.shifts.doc(context.input.id));
-      if (shift) await takeAway(txn, context, shift);
-    }),
+  handle: inTransaction(async (txn, context) => {
+    const [shift] = await txn.read(context.docs.shifts.doc(context.input.id));
+    if (shift) await takeAway(txn, context, shift);
+  }),
 };

@@ -3,9 +3,10 @@ import { chunk, isEqual, keyBy, round, uniq } from 'es-toolkit';
 import { readOpenBranch } from '../company/branches.js';
 import { managers } from '../core/access.js';
 import { decodeFile } from '../core/decodeFile.js';
-import { transact } from '../core/transaction.js';
+import { inTransaction } from '../core/transaction.js';
 import { importInput, listFileInput } from '../domain/inputs/staffImport.js';
 import { balanceOf, yearOf } from '../domain/leaveBalance.js';
+import { PATIENCE } from '../domain/patience.js';
 import { codeOfRefusal, refuse } from '../domain/refusal.js';
 import { applyRow } from '../domain/staffList/applyRow.js';
 import { dateAt } from '../domain/time.js';
@@ -71,32 +72,32 @@ async function importRow(txn, context, { row, known, id }) {
 export const importStaff = {
   access: managers,
   input: importInput,
-  handle: (context) =>
-    transact(context.db, async (txn) => {
-      const { docs, input } = context;
-      const addresses = input.rows.map(({ email }) => email);
-      if (uniq(addresses).length < addresses.length) refuse('email-taken');
-      const found = await Promise.all(
-        chunk(addresses, ADDRESSES_PER_QUERY).map((some) =>
-          txn.find(docs.members.where('email', 'in', some)),
-        ),
-      );
-      const byEmail = keyBy(found.flat(), ({ email }) => email);
-      const people = input.rows.map((row) => ({
-        row,
-        known: byEmail[row.email],
-        id: byEmail[row.email]?.id ?? randomUUID(),
-      }));
-      const withLeave = people.filter(({ row }) => row.leave_left !== null);
-      await txn.read(...withLeave.map(({ id }) => docs.leaveLedgers.doc(id)));
+  patience: PATIENCE.long,
+  handle: inTransaction(async (txn, context) => {
+    const { docs, input } = context;
+    const addresses = input.rows.map(({ email }) => email);
+    if (uniq(addresses).length < addresses.length) refuse('email-taken');
+    const found = await Promise.all(
+      chunk(addresses, ADDRESSES_PER_QUERY).map((some) =>
+        txn.find(docs.members.where('email', 'in', some)),
+      ),
+    );
+    const byEmail = keyBy(found.flat(), ({ email }) => email);
+    const people = input.rows.map((row) => ({
+      row,
+      known: byEmail[row.email],
+      id: byEmail[row.email]?.id ?? randomUUID(),
+    }));
+    const withLeave = people.filter(({ row }) => row.leave_left !== null);
+    await txn.read(...withLeave.map(({ id }) => docs.leaveLedgers.doc(id)));
 
-      const results = [];
-      for (const person of people) {
-        results.push({
-          id: person.id,
-          outcome: await importRow(txn, context, person).catch(codeOfRefusal),
-        });
-      }
-      return { results };
-    }),
+    const results = [];
+    for (const person of people) {
+      results.push({
+        id: person.id,
+        outcome: await importRow(txn, context, person).catch(codeOfRefusal),
+      });
+    }
+    return { results };
+  }),
 };

@@ -1,7 +1,7 @@
 import { claimAttachments } from '../attachments/attachments.js';
 import { managers, members, requireOwnerOrManager } from '../core/access.js';
 import { isRepeat } from '../core/requests.js';
-import { transact } from '../core/transaction.js';
+import { inTransaction } from '../core/transaction.js';
 import { idInput } from '../domain/inputs/common.js';
 import { replyInput, ticketInput } from '../domain/inputs/messages.js';
 import { notifyManagers } from '../members/managers.js';
@@ -33,53 +33,50 @@ function addMessage(txn, { caller, docs, input, now }, ticket, attachments = [])
 export const raiseTicket = {
   access: members,
   input: ticketInput,
-  handle: (context) =>
-    transact(context.db, async (txn) => {
-      const { caller, docs, now } = context;
-      const { id, subject, attachment_ids: ids } = context.input;
-      if (await isRepeat(txn, docs.ticketMessages.doc(id), caller.id)) return;
-      const ticket = {
-        id,
-        subject,
-        member_id: caller.id,
-        member_name: caller.name,
-        created_at: now,
-      };
-      addMessage(
-        txn,
-        context,
-        ticket,
-        await claimAttachments(txn, context, ids, docs.tickets.doc(id), caller),
-      );
-      await notifyManagers(txn, context, 'ticketRaised', valuesOf(context, ticket));
-    }),
+  handle: inTransaction(async (txn, context) => {
+    const { caller, docs, now } = context;
+    const { id, subject, attachment_ids: ids } = context.input;
+    if (await isRepeat(txn, docs.ticketMessages.doc(id), caller.id)) return;
+    const ticket = {
+      id,
+      subject,
+      member_id: caller.id,
+      member_name: caller.name,
+      created_at: now,
+    };
+    addMessage(
+      txn,
+      context,
+      ticket,
+      await claimAttachments(txn, context, ids, docs.tickets.doc(id), caller),
+    );
+    await notifyManagers(txn, context, 'ticketRaised', valuesOf(context, ticket));
+  }),
 };
 
 export const replyToTicket = {
   access: members,
   input: replyInput,
-  handle: (context) =>
-    transact(context.db, async (txn) => {
-      const { caller, docs, input } = context;
-      const ticket = await txn.readExisting(docs.tickets.doc(input.ticket_id));
-      requireOwnerOrManager(caller, ticket.member_id);
-      if (await isRepeat(txn, docs.ticketMessages.doc(input.id), ticket.member_id)) return;
-      addMessage(txn, context, ticket);
-      await (caller.id === ticket.member_id
-        ? notifyManagers(txn, context, 'ticketReply', valuesOf(context, ticket))
-        : notifyRaiser(txn, context, ticket, 'ticketReply'));
-    }),
+  handle: inTransaction(async (txn, context) => {
+    const { caller, docs, input } = context;
+    const ticket = await txn.readExisting(docs.tickets.doc(input.ticket_id));
+    requireOwnerOrManager(caller, ticket.member_id);
+    if (await isRepeat(txn, docs.ticketMessages.doc(input.id), ticket.member_id)) return;
+    addMessage(txn, context, ticket);
+    await (caller.id === ticket.member_id
+      ? notifyManagers(txn, context, 'ticketReply', valuesOf(context, ticket))
+      : notifyRaiser(txn, context, ticket, 'ticketReply'));
+  }),
 };
 
 export const closeTicket = {
   access: managers,
   input: idInput,
-  handle: (context) =>
-    transact(context.db, async (txn) => {
-      const ref = context.docs.tickets.doc(context.input.id);
-      const ticket = await txn.readExisting(ref);
-      if (ticket.status === 'closed') return;
-      txn.patch(ref, { status: 'closed', updated_at: context.now });
-      await notifyRaiser(txn, context, ticket, 'ticketClosed');
-    }),
+  handle: inTransaction(async (txn, context) => {
+    const ref = context.docs.tickets.doc(context.input.id);
+    const ticket = await txn.readExisting(ref);
+    if (ticket.status === 'closed') return;
+    txn.patch(ref, { status: 'closed', updated_at: context.now });
+    await notifyRaiser(txn, context, ticket, 'ticketClosed');
+  }),
 };

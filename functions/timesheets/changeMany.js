@@ -20,7 +20,7 @@ export async function changeMany(context, { memberIds, reach, recordsEach, previ
   const stored = refs.length > size ? readAll(db, ...refs, { fieldMask: [] }) : [];
 
   const changeGroup = (group) =>
-    (preview ? rehearse : transact)(db, async (txn) => {
+    (preview ? rehearse : transact)(context, async (txn) => {
       const reads = group.flatMap(({ id }) => timesheetReads(context, { memberId: id, ...reach }));
       const [members] = await Promise.all([stored, txn.read(...group, ...reads)]);
       if (members.includes(null)) refuse('not-found');

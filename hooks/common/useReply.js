@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { MINUTE } from '@tallydoor/functions/domain/time';
+import { PATIENCE } from '@tallydoor/functions/domain/patience';
 import { useEffect, useReducer, useState } from 'react';
 import { useCall } from './useCall';
 
 const STATUSES = { offline: 'offline', 'no-answer': 'offline', 'no-access': 'denied' };
 
 /** For calls that work through a whole company or move a file. */
-export const PATIENTLY = { timeout: 5 * MINUTE };
+export const PATIENTLY = { timeout: PATIENCE.long };
 
 /** A function's reply as a live value (see utils/live.js). It asks again when the input changes. */
 export function useReply(callable, input) {

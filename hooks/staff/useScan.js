@@ -1,4 +1,5 @@
 import { readKioskCode } from '@tallydoor/functions/domain/kioskCode';
+import { PATIENCE } from '@tallydoor/functions/domain/patience';
 import { Refusal, refuse } from '@tallydoor/functions/domain/refusal';
 import { SECOND } from '@tallydoor/functions/domain/time';
 import { useEffect, useRef, useState } from 'react';
@@ -45,7 +46,7 @@ export function useScan() {
       if (!readKioskCode(code)) refuse('code-unknown');
       const [deviceId, place] = await Promise.all([getDeviceId(), position.take()]);
       const scan = { code, requestId, deviceId, deviceName: deviceName(), ...place };
-      setOutcome({ answer: await call('recordScan', scan, { timeout: 15 * SECOND }) });
+      setOutcome({ answer: await call('recordScan', scan, { timeout: PATIENCE.scan }) });
       feelSuccess();
     } catch (error) {
       fail(error);

@@ -6,8 +6,8 @@ import { codeOnScreen } from '../../dev/sample/actors.js';
 import { adapters, contentsOf, emptyDatabase, local, newCompany, read } from '../support/server.js';
 import {
   addShift,
+  callAndKill,
   dayLeave,
-  dyingAfter,
   grantLeave,
   hourLeave,
   newId,
@@ -190,7 +190,7 @@ test.each([0, 20, 40, 70, 110])(
 
 test('a lock that dies half-way locks nothing, and lets go by itself', async () => {
   await payrollOf(company, month, JULY);
-  await expect(manager.with(dyingAfter(1)).call('lockPayroll', { month })).rejects.toThrow('died');
+  await callAndKill(manager, 'lockPayroll', { month }, { time: JULY, commits: 1 });
   const edit = sessionForm(company, person, '2026-06-03 09:00', '2026-06-03 10:00');
   expect((await manager.call('saveSession', edit)).error).toBe('month-locking');
   expect(await manager.at(JULY + 6 * MINUTE).call('saveSession', edit)).toEqual({});

@@ -2,7 +2,8 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE } from '@tallydoor/functions/domain/time.js';
 import { keyBy } from 'es-toolkit';
-import { adapters, local, recordsOf } from './server.js';
+import { execaNode } from 'execa';
+import { local, recordsOf } from './server.js';
 
 export const newId = () => randomUUID();
 
@@ -94,16 +95,12 @@ export async function payrollOf({ manager }, month, time = local('2027-03-01 12:
   return keyBy((await manager.must('getPayroll', { month })).rows, ({ id }) => id);
 }
 
-/** Hands a function a database that goes dead after so many commits, as if its process had died. */
-export function dyingAfter(commits, error = new Error('The function died')) {
-  let left = commits;
-  const db = Object.create(adapters.db);
-  const underWay = [];
-  db.runTransaction = async (...args) => {
-    left -= 1;
-    if (left < 0) return Promise.allSettled(underWay).then(() => Promise.reject(error));
-    underWay.push(adapters.db.runTransaction(...args));
-    return underWay.at(-1);
-  };
-  return { db };
+/** Makes a call in a process of its own, which is killed once so many `commits` have landed. */
+export async function callAndKill({ token }, name, input, { time, commits }) {
+  const ipcInput = { token, time, name, input, commits };
+  const { signal, stderr } = await execaNode({
+    ipcInput,
+    reject: false,
+  })`test/support/killedFunction.js`;
+  if (signal !== 'SIGKILL') throw new Error(`${name} ended before it was killed. ${stderr}`);
 }
