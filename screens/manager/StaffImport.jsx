@@ -7,25 +7,23 @@ import { useListFile } from '../../hooks/manager/useStaffImport';
 export function StaffImport() {
   const { t } = useWords();
   const file = useListFile();
+  const members = useNamed('members');
   const choose = {
     kind: 'filled',
     icon: 'document-attach',
     label: t('staffImport.choose'),
     ...file.choose,
   };
+  if (file.list) {
+    return <Screen live={members}>{(all) => <ImportSteps file={file} members={all} />}</Screen>;
+  }
   return (
-    <Screen live={useNamed('members')}>
-      {(members) =>
-        file.list ? (
-          <ImportSteps file={file} members={members} />
-        ) : (
-          <MessagePanel
-            icon="people"
-            action={choose}
-            {...t('staffImport.intro', { returnObjects: true })}
-          />
-        )
-      }
+    <Screen>
+      <MessagePanel
+        icon="people"
+        action={choose}
+        {...t('staffImport.intro', { returnObjects: true })}
+      />
     </Screen>
   );
 }
