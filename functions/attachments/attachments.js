@@ -3,6 +3,7 @@ import { members, requireOwnerOrManager } from '../core/access.js';
 import { decodeFile } from '../core/decodeFile.js';
 import { digest, readAll } from '../core/documents.js';
 import { forEachDue } from '../core/dueRecords.js';
+import { HEAVY_WORK } from '../core/heavyWork.js';
 import { awaitOutside } from '../core/outsideWork.js';
 import { transact } from '../core/transaction.js';
 import { PDF, PHOTO_TYPES } from '../domain/attachments.js';
@@ -12,8 +13,6 @@ import { refuse } from '../domain/refusal.js';
 import { DAY } from '../domain/time.js';
 
 const MOST_UNCLAIMED = 30;
-// A request holds its file several times over, as text and as bytes.
-const FEW_AT_ONCE = { concurrency: 4 };
 
 const summaryOf = (attachment) => pick(attachment, ['id', 'name', 'mime', 'size']);
 
@@ -30,7 +29,7 @@ async function describe(bytes, givenName) {
 export const uploadAttachment = {
   access: members,
   input: uploadInput,
-  options: FEW_AT_ONCE,
+  ...HEAVY_WORK,
   async handle(context) {
     const { caller, docs, files, input, now } = context;
     const bytes = decodeFile(input.data);
@@ -75,7 +74,7 @@ export async function claimAttachments(txn, { caller, docs }, ids, ownerRef, mem
 export const downloadAttachment = {
   access: members,
   input: idInput,
-  options: FEW_AT_ONCE,
+  ...HEAVY_WORK,
   async handle({ caller, db, docs, files, input }) {
     const [file] = await readAll(db, docs.attachments.doc(input.id));
     if (!file?.stored) refuse('not-found');

@@ -1,6 +1,7 @@
 import { FieldPath } from 'firebase-admin/firestore';
 import { managers } from '../core/access.js';
 import { countOf, findAll, readAll, timesheetRef } from '../core/documents.js';
+import { HEAVY_WORK } from '../core/heavyWork.js';
 import { monthsFrom } from '../domain/calendar.js';
 import { csvLines, sessionCells } from '../domain/csv.js';
 import { exportInput } from '../domain/inputs/payroll.js';
@@ -23,7 +24,7 @@ function linesOf(member, timesheets, { company, input: { from, to, branch_id } }
 export const exportSessions = {
   access: managers,
   input: exportInput,
-  options: { concurrency: 4 },
+  ...HEAVY_WORK,
   async handle(context) {
     const { db, docs, input } = context;
     if (!input.after) await closeForgottenSessions(context);

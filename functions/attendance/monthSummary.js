@@ -1,4 +1,5 @@
 import { managers } from '../core/access.js';
+import { HEAVY_WORK } from '../core/heavyWork.js';
 import { summarise } from '../domain/hours/summary.js';
 import { monthInput } from '../domain/inputs/common.js';
 import { timesheetsOfMonth } from '../timesheets/timesheetsOfMonth.js';
@@ -7,6 +8,7 @@ import { closeForgottenSessions } from './attendanceJobs.js';
 export const getMonthSummary = {
   access: managers,
   input: monthInput,
+  ...HEAVY_WORK,
   async handle(context) {
     const { docs, input, now } = context;
     await closeForgottenSessions(context);

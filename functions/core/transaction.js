@@ -1,29 +1,29 @@
-import { uniqBy } from 'es-toolkit';
+import DataLoader from 'dataloader';
 import { refuse } from '../domain/refusal.js';
 import { readAll, recordOf } from './documents.js';
 
 /**
  * A Firestore transaction that remembers its reads and holds its writes until the end. A handler
  * can fetch all it needs in one round trip, then call shared steps that read and write freely.
+ * Steps that run side by side share their round trips.
  */
 class Transaction {
   #native;
-  #known = new Map();
+  #stored;
   #writes = new Map();
   followUps = [];
 
   constructor(native) {
     this.#native = native;
+    this.#stored = new DataLoader((refs) => readAll(native, ...refs), {
+      cacheKeyFn: (ref) => ref.path,
+    });
   }
 
   /** Gives each record with this transaction's own writes applied, or null. */
   async read(...refs) {
-    const unknown = uniqBy(refs, (ref) => ref.path).filter((ref) => !this.#known.has(ref.path));
-    if (unknown.length > 0) {
-      const records = await readAll(this.#native, ...unknown);
-      unknown.forEach((ref, index) => this.#known.set(ref.path, records[index]));
-    }
-    return refs.map((ref) => this.#current(ref));
+    const records = await Promise.all(refs.map((ref) => this.#stored.load(ref)));
+    return refs.map((ref, index) => this.#current(ref, records[index]));
   }
 
   async readExisting(ref) {
@@ -66,7 +66,7 @@ class Transaction {
     }
   }
 
-  #current(ref, stored = this.#known.get(ref.path)) {
+  #current(ref, stored) {
     const write = this.#writes.get(ref.path);
     if (!write) return stored;
     return write.fields && { ...(write.whole ? {} : stored), ...write.fields, id: ref.id };

@@ -2,15 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { closeForgottenSessions } from '../attendance/attendanceJobs.js';
 import { audit } from '../audit/audit.js';
 import { managers } from '../core/access.js';
+import { HEAVY_WORK } from '../core/heavyWork.js';
 import { transact } from '../core/transaction.js';
 import { monthInput } from '../domain/inputs/common.js';
 import { refuse } from '../domain/refusal.js';
 import { MINUTE } from '../domain/time.js';
 import { obstaclesToLock } from './obstacles.js';
-import { inspectDraft, WHOLE_COMPANY_WORK } from './runs.js';
+import { inspectDraft } from './runs.js';
 
 // If the function dies, the month opens again by itself, but never while the function may live.
-const LONGEST_HOLD = WHOLE_COMPANY_WORK.patience + MINUTE;
+const LONGEST_HOLD = HEAVY_WORK.patience + MINUTE;
 
 async function stopWrites(txn, { docs, now }, hold) {
   const [company, run] = await txn.read(docs.company, docs.payrollRuns.doc(hold.month));
@@ -42,7 +43,7 @@ async function letGo(txn, { docs }, hold) {
 export const lockPayroll = {
   access: managers,
   input: monthInput,
-  ...WHOLE_COMPANY_WORK,
+  ...HEAVY_WORK,
   async handle(context) {
     const { company, now } = context;
     const { month } = context.input;

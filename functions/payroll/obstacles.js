@@ -9,16 +9,16 @@ const MOST_LISTED = 20;
 async function settledAt({ company, docs, now }, last) {
   const end = instantAt(plusDays(last, 1), '00:00', company.timezone);
   if (now < end || now > end + 3 * DAY) return end;
-  const latest = (collection, field) =>
-    findAll(collection.where('date', 'in', [plusDays(last, -1), last]).select(field));
-  const [shifts, sessions] = await Promise.all([
+  async function latest(collection, field) {
+    const ofLastDays = collection.where('date', 'in', [plusDays(last, -1), last]);
+    const [record] = await findAll(ofLastDays.orderBy(field, 'desc').limit(1));
+    return record?.[field] ?? 0;
+  }
+  const [shiftEnd, checkOut] = await Promise.all([
     latest(docs.shifts, 'end'),
     latest(docs.sessions, 'check_out'),
   ]);
-  return [
-    ...shifts.map((shift) => shift.end + SHIFT_REACH),
-    ...sessions.map((session) => session.check_out + SESSION_REACH + MINUTE),
-  ].reduce((later, time) => Math.max(later, time), end);
+  return Math.max(end, shiftEnd + SHIFT_REACH, checkOut + SESSION_REACH + MINUTE);
 }
 
 /** What keeps a month from being locked, other than its draft. */

@@ -2,18 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { chunk, limitAsync } from 'es-toolkit';
 import { closeForgottenSessions } from '../attendance/attendanceJobs.js';
 import { managers } from '../core/access.js';
+import { HEAVY_WORK } from '../core/heavyWork.js';
 import { rehearse, transact } from '../core/transaction.js';
 import { monthInput } from '../domain/inputs/common.js';
 import { requireUnlocked } from '../domain/locks.js';
-import { PATIENCE } from '../domain/patience.js';
 import { refuse } from '../domain/refusal.js';
 import { differences, freshRows, rowsOfRun, storedRows } from './freshRows.js';
 import { obstaclesToLock } from './obstacles.js';
 
 const ROWS_PER_COMMIT = 250;
 const COMMITS_AT_ONCE = 8;
-
-export const WHOLE_COMPANY_WORK = { patience: PATIENCE.long, options: { concurrency: 2 } };
 
 /**
  * A run is 'calculating' until its last row is stored, so one that is cut off never looks whole.
@@ -22,7 +20,7 @@ export const WHOLE_COMPANY_WORK = { patience: PATIENCE.long, options: { concurre
 export const calculatePayroll = {
   access: managers,
   input: monthInput,
-  ...WHOLE_COMPANY_WORK,
+  ...HEAVY_WORK,
   async handle(context) {
     const { company, docs, now } = context;
     const { month } = context.input;
@@ -62,7 +60,7 @@ export const calculatePayroll = {
 export const getPayroll = {
   access: managers,
   input: monthInput,
-  ...WHOLE_COMPANY_WORK,
+  ...HEAVY_WORK,
   handle(context) {
     const { docs } = context;
     const { month } = context.input;
@@ -92,7 +90,7 @@ export async function inspectDraft(context, month) {
 export const checkPayroll = {
   access: managers,
   input: monthInput,
-  ...WHOLE_COMPANY_WORK,
+  ...HEAVY_WORK,
   async handle(context) {
     await closeForgottenSessions(context);
     return inspectDraft(context, context.input.month);

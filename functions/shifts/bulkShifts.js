@@ -2,6 +2,7 @@
 import { partition } from 'es-toolkit';
 import { managers } from '../core/access.js';
 import { readAll } from '../core/documents.js';
+import { HEAVY_WORK } from '../core/heavyWork.js';
 import {
   datesFrom,
   daysBetween,
@@ -11,7 +12,6 @@ import {
   weekOf,
 } from '../domain/calendar.js';
 import { assignInput, clearInput, copyWeekInput } from '../domain/inputs/shifts.js';
-import { PATIENCE } from '../domain/patience.js';
 import { refuse } from '../domain/refusal.js';
 import { fitShifts, isHitByLeave, patternOf, shiftFor, shiftOn } from '../domain/shifts.js';
 import { changeMany } from '../timesheets/changeMany.js';
@@ -53,7 +53,7 @@ const addShifts = (context, dates, wantedFor) =>
 export const assignShifts = {
   access: managers,
   input: assignInput,
-  patience: PATIENCE.long,
+  ...HEAVY_WORK,
   async handle(context) {
     const { company, db, docs } = context;
     const { template_id, branch_id, from, to, weekdays } = context.input;
@@ -73,7 +73,7 @@ export const assignShifts = {
 export const copyWeek = {
   access: managers,
   input: copyWeekInput,
-  patience: PATIENCE.long,
+  ...HEAVY_WORK,
   handle(context) {
     const { from, to } = context.input;
     const { timezone } = context.company;
@@ -94,7 +94,7 @@ export const copyWeek = {
 export const clearShifts = {
   access: managers,
   input: clearInput,
-  patience: PATIENCE.long,
+  ...HEAVY_WORK,
   handle(context) {
     const dates = datesFrom(context.input.from, context.input.to);
     return changeRota(context, { dates, change: 'Removed' }, (records) => {

@@ -1,4 +1,5 @@
 import { chunk, limitAsync, uniq } from 'es-toolkit';
+import { allEnded } from '../core/allEnded.js';
 import { readAll } from '../core/documents.js';
 import { rehearse, transact } from '../core/transaction.js';
 import { refuse } from '../domain/refusal.js';
@@ -27,8 +28,5 @@ export async function changeMany(context, { memberIds, reach, recordsEach, previ
       return Promise.all(group.map(async (ref) => work(txn, await txn.readExisting(ref))));
     });
   const limited = limitAsync(changeGroup, COMMITS_AT_ONCE);
-  const groups = chunk(refs, size).map((group) => limited(group));
-  // A failure is reported only when no commit is still under way.
-  await Promise.allSettled(groups);
-  return (await Promise.all(groups)).flat();
+  return (await allEnded(chunk(refs, size).map((group) => limited(group)))).flat();
 }

@@ -85,9 +85,10 @@ test('files that no record took are swept after a day, also if the first try fai
   await person.must('requestLeave', sickLeave([taken.id]));
   const { path } = await read(company.docs.attachments.doc(left.id));
   const tomorrow = adapters.clock.now() + DAY;
-  await runJob('sweepAttachments', tomorrow, {
-    files: { remove: () => Promise.reject(new Error('Down')) },
-  });
+  const files = { remove: () => Promise.reject(new Error('Down')) };
+  await expect(runJob('sweepAttachments', tomorrow, { files })).rejects.toThrow(
+    'file-store-failed',
+  );
   await runJob('sweepAttachments', tomorrow);
 
   expect(await recordsOf(company.docs.attachments, person)).toMatchObject([{ id: taken.id }]);

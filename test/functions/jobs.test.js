@@ -1,4 +1,7 @@
+import { findAll } from '@tallydoor/functions/core/documents.js';
 import { timesheetId } from '@tallydoor/functions/domain/timesheetFormat.js';
+import { range } from 'es-toolkit';
+import { GrpcStatus } from 'firebase-admin/firestore';
 import {
   adapters,
   emptyDatabase,
@@ -100,6 +103,33 @@ test('one member’s bad record does not stop the others', async () => {
   await scanAt(company, person, '2026-06-10 09:00');
   await company.docs.timesheets.doc(timesheetId(broken.id, '2026-06')).update({ sessions: '{' });
 
-  await runJob('closeForgottenSessions', local('2026-06-12 09:00'));
+  await expect(runJob('closeForgottenSessions', local('2026-06-12 09:00'))).rejects.toThrow(
+    SyntaxError,
+  );
   expect([await kinds(), await kinds(broken)]).toEqual([['autoClosed'], []]);
+});
+
+test('an export fails, and shows no open session, when a forgotten one cannot be closed', async () => {
+  await scanAt(company, person, '2026-06-10 09:00');
+  const db = Object.create(adapters.db);
+  db.runTransaction = () =>
+    Promise.reject(Object.assign(new Error(), { code: GrpcStatus.ABORTED }));
+  const manager = company.manager.at(local('2026-06-12 09:00')).with({ db });
+  const day = { from: '2026-06-10', to: '2026-06-10' };
+  expect(await manager.call('exportSessions', day)).toEqual({ error: 'busy' });
+});
+
+test('reminders for more people than share a commit go out once each, from two runs at once', async () => {
+  const rows = range(60).map((number) => ({
+    name: 'Any',
+    email: `${number}@example.com`,
+    joined: '2026-01-01',
+  }));
+  const manager = company.manager.at(local('2026-06-01 09:00'));
+  const ids = (await manager.must('importStaff', { rows })).results.map(({ id }) => id);
+  await Promise.all(ids.map((id) => addShift(company, { id }, '2026-06-10 09:00-17:00')));
+
+  await runTwiceAtOnce('followShifts', '2026-06-10 08:00');
+  const reminders = await findAll(company.docs.notices.where('kind', '==', 'reminder'));
+  expect(reminders.map((notice) => notice.member_id).sort()).toEqual(ids.sort());
 });
