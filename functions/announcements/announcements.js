@@ -1,8 +1,8 @@
 import { readOpenBranch } from '../company/branches.js';
 import { managers } from '../core/access.js';
 import { findAll, readAll } from '../core/documents.js';
+import { onceOnly } from '../core/onceOnly.js';
 import { deleting } from '../core/plainRecords.js';
-import { inTransaction } from '../core/transaction.js';
 import { idInput } from '../domain/inputs/common.js';
 import { ALL_STAFF, announcementInput } from '../domain/inputs/messages.js';
 import { refuse } from '../domain/refusal.js';
@@ -17,10 +17,9 @@ function audienceOf(docs, { branch_id }) {
 export const postAnnouncement = {
   access: managers,
   input: announcementInput,
-  handle: inTransaction(async (txn, context) => {
+  handle: onceOnly(async (txn, context) => {
     const { caller, docs, input, now } = context;
     const ref = docs.announcements.doc(input.id);
-    if ((await txn.read(ref))[0]) return;
     if (input.branch_id) await readOpenBranch(txn, docs, input.branch_id);
     const origin = { author_id: caller.id, author: caller.name, created_at: now };
     txn.set(ref, { ...input, ...origin, audience: input.branch_id ?? ALL_STAFF });

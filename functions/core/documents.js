@@ -22,6 +22,7 @@ const COMPANY_COLLECTIONS = [
   'payrollRuns',
   'presence',
   'readMarkers',
+  'receipts',
   'reviews',
   'sessions',
   'shifts',

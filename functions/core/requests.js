@@ -39,10 +39,3 @@ export async function readCancellable(txn, { caller }, ref) {
   if (request.decided_by) refuse('already-decided', { name: request.decided_by_name });
   return request;
 }
-
-/** For a record whose id the app chose: whether this call has been made before. */
-export async function isRepeat(txn, ref, memberId) {
-  const [earlier] = await txn.read(ref);
-  if (earlier && earlier.member_id !== memberId) refuse('id-taken');
-  return Boolean(earlier);
-}

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { members } from '../core/access.js';
+import { onceOnly } from '../core/onceOnly.js';
 import { timesOf } from '../domain/corrections.js';
 import { autoClosed } from '../domain/hours/autoClose.js';
 import { forgottenInput } from '../domain/inputs/corrections.js';
@@ -7,7 +8,7 @@ import { withRecord } from '../domain/records.js';
 import { refuse } from '../domain/refusal.js';
 import { newSession, NO_CHECK_OUT_SCAN } from '../domain/sessions.js';
 import { changeTimesheet } from '../timesheets/changeTimesheet.js';
-import { fileRequest, oncePerRequest } from './requests.js';
+import { fileRequest } from './requests.js';
 import { auditSession } from './sessionChanges.js';
 
 const arrivalFrom = (session, company) =>
@@ -27,7 +28,7 @@ const arrivalFrom = (session, company) =>
 export const reportForgottenCheckOut = {
   access: members,
   input: forgottenInput,
-  handle: oncePerRequest(async (txn, context) => {
+  handle: onceOnly(async (txn, context) => {
     const { caller, company, input, now } = context;
     let before;
     const { sessions } = await changeTimesheet(

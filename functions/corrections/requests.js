@@ -2,14 +2,9 @@
 import { randomUUID } from 'node:crypto';
 import { isEqual, pick } from 'es-toolkit';
 import { managers, members } from '../core/access.js';
-import {
-  decisionBy,
-  isRepeat,
-  pendingRequest,
-  readCancellable,
-  readUndecided,
-} from '../core/requests.js';
-import { inTransaction, rehearse, transact } from '../core/transaction.js';
+import { onceOnly } from '../core/onceOnly.js';
+import { decisionBy, pendingRequest, readCancellable, readUndecided } from '../core/requests.js';
+import { inTransaction, rehearse } from '../core/transaction.js';
 import { monthOf } from '../domain/calendar.js';
 import { instantsOf, timesOf } from '../domain/corrections.js';
 import { idInput } from '../domain/inputs/common.js';
@@ -67,17 +62,10 @@ export async function fileRequest(
   });
 }
 
-/** Runs `work` unless the caller has sent this request before. */
-export const oncePerRequest = (work) => (context) =>
-  transact(context, async (txn) => {
-    const { caller, docs, input } = context;
-    if (!(await isRepeat(txn, docs.corrections.doc(input.id), caller.id))) await work(txn, context);
-  });
-
 export const requestCorrection = {
   access: members,
   input: correctionInput,
-  handle: oncePerRequest(async (txn, context) => {
+  handle: onceOnly(async (txn, context) => {
     const { caller, company, docs, input } = context;
     const { branch_id, session_id } = input;
     const session =
@@ -102,7 +90,7 @@ export const requestCorrection = {
 export const questionDay = {
   access: members,
   input: questionInput,
-  handle: oncePerRequest((txn, context) => {
+  handle: onceOnly((txn, context) => {
     const { company, input, now } = context;
     if (input.date > dateAt(now, company.timezone)) refuse('session-in-future');
     return fileRequest(txn, context, { date: input.date });

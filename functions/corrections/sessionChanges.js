@@ -1,6 +1,5 @@
 import { isEqual, pick } from 'es-toolkit';
 import { audit } from '../audit/audit.js';
-import { isRepeat } from '../core/requests.js';
 import { withCorrection } from '../domain/corrections.js';
 import { isEmployedOn } from '../domain/employment.js';
 import { refuse } from '../domain/refusal.js';
@@ -9,8 +8,8 @@ import { changeTimesheet } from '../timesheets/changeTimesheet.js';
 
 /** The member's session with this id, or null if the id is still free. */
 export async function readOwnSession(txn, docs, id, memberId) {
-  const ref = docs.sessions.doc(id);
-  return (await isRepeat(txn, ref, memberId)) ? txn.readExisting(ref) : null;
+  const [session] = await txn.read(docs.sessions.doc(id));
+  return session && session.member_id !== memberId ? refuse('id-taken') : session;
 }
 
 /** Gives a session, new or old, these times and this branch. Gives back `{ before, after }`. */

@@ -1,10 +1,12 @@
 // A manager's changes to someone's time. Each is audited, and the member is told.
 import { isEqual, pick } from 'es-toolkit';
 import { managers } from '../core/access.js';
+import { onceOnly } from '../core/onceOnly.js';
 import { inTransaction } from '../core/transaction.js';
 import { instantsOf } from '../domain/corrections.js';
 import { markInput, sessionInput, voidInput } from '../domain/inputs/corrections.js';
 import { withoutRecord } from '../domain/records.js';
+import { refuse } from '../domain/refusal.js';
 import { isOpen } from '../domain/spans.js';
 import { notify } from '../notices/notify.js';
 import { changeTimesheet } from '../timesheets/changeTimesheet.js';
@@ -41,10 +43,10 @@ export const saveSession = {
 export const markAttendance = {
   access: managers,
   input: markInput,
-  handle: inTransaction(async (txn, context) => {
+  handle: onceOnly(async (txn, context) => {
     const { docs, input, now } = context;
     const member = await txn.readExisting(docs.members.doc(input.member_id));
-    if (await readOwnSession(txn, docs, input.id, member.id)) return;
+    if (await readOwnSession(txn, docs, input.id, member.id)) refuse('id-taken');
     const target = { memberId: member.id, around: [now] };
     const open = (await changeTimesheet(txn, context, target, (records) => records)).sessions.find(
       isOpen,

@@ -56,7 +56,7 @@ export const isHitByLeave = (shift, leave) =>
   leave.some((entry) => isHourly(entry) && overlaps(entry, shift));
 
 /** Whether the request that wants this shift has made it already. */
-export const isRepeated = (shift, shifts) =>
+const isRepeated = (shift, shifts) =>
   shifts.some(({ id, request_id }) => id === shift.id && request_id === shift.request_id);
 
 /** Sorts wanted shifts into those that fit and those skipped. A repeated request finds its own. */

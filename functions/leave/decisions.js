@@ -1,7 +1,8 @@
 import { pick } from 'es-toolkit';
 import { audit } from '../audit/audit.js';
 import { managers } from '../core/access.js';
-import { decisionBy, isRepeat, readUndecided } from '../core/requests.js';
+import { onceOnly } from '../core/onceOnly.js';
+import { decisionBy, readUndecided } from '../core/requests.js';
 import { inTransaction } from '../core/transaction.js';
 import { enteredLeaveInput, leaveDecisionInput, withdrawalInput } from '../domain/inputs/leave.js';
 import { checkApproval } from '../domain/leaveChecks.js';
@@ -63,10 +64,9 @@ export const decideLeave = {
 export const enterLeave = {
   access: managers,
   input: enteredLeaveInput,
-  handle: inTransaction(async (txn, context) => {
+  handle: onceOnly(async (txn, context) => {
     const { docs, input } = context;
     const member = await txn.readExisting(docs.members.doc(input.member_id));
-    if (await isRepeat(txn, docs.leaveRequests.doc(input.id), member.id)) return;
     await requireImpartial(txn, context, member.id);
     await approve(txn, context, member, await draftRequest(txn, context, member));
   }),

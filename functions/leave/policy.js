@@ -2,8 +2,9 @@
 import { isEqual, partition } from 'es-toolkit';
 import { audit } from '../audit/audit.js';
 import { managers } from '../core/access.js';
+import { onceOnly } from '../core/onceOnly.js';
 import { deleting, saving } from '../core/plainRecords.js';
-import { inTransaction, transact } from '../core/transaction.js';
+import { inTransaction } from '../core/transaction.js';
 import {
   allowanceInput,
   balanceAdjustmentInput,
@@ -62,7 +63,6 @@ export const setAllowance = {
 export async function addToBalance(txn, context, member, type, { id, year, days, reason }) {
   const { docs } = context;
   const ledger = await readLedger(txn, docs, member.id);
-  if (ledger.adjustments.some((earlier) => earlier.id === id)) return;
   const adjustments = [...ledger.adjustments, { id, type_id: type.id, year, days, reason }];
   txn.set(docs.leaveLedgers.doc(member.id), { ...ledger, adjustments });
   const after = { allowance: { type_name: type.name, year, days } };
@@ -72,8 +72,7 @@ export async function addToBalance(txn, context, member, type, { id, year, days,
 export const adjustBalance = {
   access: managers,
   input: balanceAdjustmentInput,
-  handle: (context) =>
-    transact(context, async (txn) =>
-      addToBalance(txn, context, ...(await readParties(txn, context)), context.input),
-    ),
+  handle: onceOnly(async (txn, context) =>
+    addToBalance(txn, context, ...(await readParties(txn, context)), context.input),
+  ),
 };

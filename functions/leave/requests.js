@@ -1,6 +1,7 @@
 import { claimAttachments } from '../attachments/attachments.js';
 import { members, requireOwnerOrManager } from '../core/access.js';
-import { isRepeat, pendingRequest, readCancellable } from '../core/requests.js';
+import { onceOnly } from '../core/onceOnly.js';
+import { pendingRequest, readCancellable } from '../core/requests.js';
 import { inTransaction, rehearse } from '../core/transaction.js';
 import { idInput } from '../domain/inputs/common.js';
 import { leavePlanInput, leaveRequestInput } from '../domain/inputs/leave.js';
@@ -37,9 +38,8 @@ export async function draftRequest(txn, context, member) {
 export const requestLeave = {
   access: members,
   input: leaveRequestInput,
-  handle: inTransaction(async (txn, context) => {
-    const { caller, docs, input } = context;
-    if (await isRepeat(txn, docs.leaveRequests.doc(input.id), caller.id)) return;
+  handle: onceOnly(async (txn, context) => {
+    const { caller } = context;
     const request = await draftRequest(txn, context, caller);
     await storeRequest(txn, context, caller, request);
     await notifyManagers(txn, context, 'leaveRequested', noticeValues(request));

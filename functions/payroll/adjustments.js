@@ -1,6 +1,6 @@
 import { audit } from '../audit/audit.js';
 import { managers } from '../core/access.js';
-import { isRepeat } from '../core/requests.js';
+import { onceOnly } from '../core/onceOnly.js';
 import { inTransaction } from '../core/transaction.js';
 import { idInput } from '../domain/inputs/common.js';
 import { payAdjustmentInput } from '../domain/inputs/payroll.js';
@@ -18,11 +18,9 @@ async function report(txn, context, kind, side, { member_id, month, amount, reas
 export const addPayAdjustment = {
   access: managers,
   input: payAdjustmentInput,
-  handle: inTransaction(async (txn, context) => {
+  handle: onceOnly(async (txn, context) => {
     const { docs, input } = context;
-    const ref = docs.payAdjustments.doc(input.id);
-    if (await isRepeat(txn, ref, input.member_id)) return;
-    txn.set(ref, input);
+    txn.set(docs.payAdjustments.doc(input.id), input);
     await report(txn, context, 'adjustment_added', 'after', input);
   }),
 };

@@ -1,14 +1,14 @@
 import { isEqual, pick } from 'es-toolkit';
 import { readOpenBranch } from '../company/branches.js';
 import { managers } from '../core/access.js';
+import { onceOnly } from '../core/onceOnly.js';
 import { inTransaction } from '../core/transaction.js';
 import { idInput } from '../domain/inputs/common.js';
 import { shiftInput } from '../domain/inputs/shifts.js';
 import { withoutRecord, withRecord } from '../domain/records.js';
 import { refuse } from '../domain/refusal.js';
-import { isRepeated, obstacleTo, shiftFor, shiftOn } from '../domain/shifts.js';
+import { obstacleTo, shiftFor, shiftOn } from '../domain/shifts.js';
 import { changeTimesheet } from '../timesheets/changeTimesheet.js';
-import { readRecords } from '../timesheets/readRecords.js';
 import { notifyOfShifts } from './shiftNotices.js';
 
 const NOTICEABLE = ['start', 'end', 'type', 'break_minutes', 'break_mode', 'branch_id'];
@@ -36,12 +36,10 @@ async function give(txn, context, member, shift, replaced) {
 export const saveShift = {
   access: managers,
   input: shiftInput,
-  handle: inTransaction(async (txn, context) => {
+  handle: onceOnly(async (txn, context) => {
     const { company, docs, input } = context;
     const member = await txn.readExisting(docs.members.doc(input.member_id));
     const shift = shiftFor(member, shiftOn(input.date, input, company.timezone), input.request_id);
-    const { shifts } = await readRecords(txn, context, member.id, shift.date);
-    if (isRepeated(shift, shifts)) return;
 
     const old = input.replaces && (await txn.readExisting(docs.shifts.doc(input.replaces)));
     if (input.branch_id && input.branch_id !== old?.branch_id) {

@@ -1,6 +1,6 @@
 import { claimAttachments } from '../attachments/attachments.js';
 import { managers, members, requireOwnerOrManager } from '../core/access.js';
-import { isRepeat } from '../core/requests.js';
+import { onceOnly } from '../core/onceOnly.js';
 import { inTransaction } from '../core/transaction.js';
 import { idInput } from '../domain/inputs/common.js';
 import { replyInput, ticketInput } from '../domain/inputs/messages.js';
@@ -33,10 +33,9 @@ function addMessage(txn, { caller, docs, input, now }, ticket, attachments = [])
 export const raiseTicket = {
   access: members,
   input: ticketInput,
-  handle: inTransaction(async (txn, context) => {
+  handle: onceOnly(async (txn, context) => {
     const { caller, docs, now } = context;
     const { id, subject, attachment_ids: ids } = context.input;
-    if (await isRepeat(txn, docs.ticketMessages.doc(id), caller.id)) return;
     const ticket = {
       id,
       subject,
@@ -57,11 +56,10 @@ export const raiseTicket = {
 export const replyToTicket = {
   access: members,
   input: replyInput,
-  handle: inTransaction(async (txn, context) => {
+  handle: onceOnly(async (txn, context) => {
     const { caller, docs, input } = context;
     const ticket = await txn.readExisting(docs.tickets.doc(input.ticket_id));
     requireOwnerOrManager(caller, ticket.member_id);
-    if (await isRepeat(txn, docs.ticketMessages.doc(input.id), ticket.member_id)) return;
     addMessage(txn, context, ticket);
     await (caller.id === ticket.member_id
       ? notifyManagers(txn, context, 'ticketReply', valuesOf(context, ticket))

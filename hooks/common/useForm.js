@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { examine } from '@tallydoor/functions/domain/inputs/check';
 import { getIn, useFormik } from 'formik';
 import { useState } from 'react';
+import { newId } from '../../services/device.service';
 import { useConfirm } from './useConfirm';
 import { useExplain } from './useExplain';
 import { useWords } from './useWords';
@@ -30,13 +31,17 @@ export function useForm({ schema, initialValues, onSubmit, nextValues, asksBefor
     initialValues,
     validate: (values) => examine(schema, values).problems,
     validateOnChange: false,
-    async onSubmit(values, { resetForm }) {
+    async onSubmit(values, { resetForm, setFieldValue }) {
       setRefusal(null);
       try {
         await onSubmit(examine(schema, values).value);
         resetForm({ values: nextValues?.() ?? values });
       } catch (error) {
         setRefusal({ field: error.details?.field, text: explain(error) });
+        // The person now knows of the first record, so one more try is meant as a second.
+        if (error.code === 'already-sent') {
+          setFieldValue(values.request_id ? 'request_id' : 'id', newId());
+        }
       }
     },
   });

@@ -4,8 +4,9 @@ import { assignInput, clearInput, copyWeekInput } from '@tallydoor/functions/dom
 import { USUAL_WEEK } from '@tallydoor/functions/domain/members';
 import { sumBy } from 'es-toolkit';
 import { useState } from 'react';
+import { newId } from '../../services/device.service';
 import { showToast } from '../../utils/toast';
-import { useAction, useBatches, useDate, useForm, useGo, useNewId, useWords } from '../common';
+import { useAction, useBatches, useDate, useForm, useGo, useWords } from '../common';
 
 const MEMBERS_PER_CALL = 100;
 
@@ -24,10 +25,14 @@ function useBulkChange(callable, schema, values, texts) {
 
   const form = useForm({
     // The server's limit on people is for one call, and this makes several.
-    schema: schema.shape({ member_ids: list(id(), Infinity).min(1) }),
-    initialValues: { request_id: useNewId(), ...values },
+    schema: schema.omit(['request_id']).shape({ member_ids: list(id(), Infinity).min(1) }),
+    initialValues: values,
     asksBeforeLeaving: false,
-    onSubmit: async (input) => setPreview({ input, results: await send(input, true) }),
+    async onSubmit(choices) {
+      // A new preview is a new request, so it shows what an unanswered one did add as conflicts.
+      const input = { ...choices, request_id: newId() };
+      setPreview({ input, results: await send(input, true) });
+    },
   });
   const confirm = useAction(async () => {
     const count = sumBy(await send(preview.input, false), (result) => result.count);

@@ -1,5 +1,5 @@
 import { MINUTE } from '@tallydoor/functions/domain/time.js';
-import { local, read } from '../support/server.js';
+import { local, read, recordsOf } from '../support/server.js';
 import { APP_URL, DESK } from './support/browser.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -50,4 +50,29 @@ test('while the server is out of reach a save fails visibly, nothing is queued, 
     timeout: 120_000,
   });
   expect((await read(company.docs.company)).name).toBe('Harbour Bakery');
+});
+
+test('a bonus that is corrected after a lost reply is not passed off as saved', async ({
+  company,
+  open,
+}) => {
+  const person = await company.hire();
+  const phone = await open(company.manager, { path: `/pay-adjustment?member=${person.id}` });
+  const amounts = async () =>
+    (await recordsOf(company.docs.payAdjustments, person)).map(({ amount }) => amount).sort();
+  const loseReply = (route) => route.fetch().then(() => route.abort());
+  await phone.page.route(/addPayAdjustment/, loseReply, { times: 1 });
+  await phone.fill({ Amount: '500', Reason: 'Bonus' });
+  await phone.tap('Save');
+  await phone.sees(/The server did not answer/);
+
+  await phone.fill({ Amount: '50' });
+  await phone.tap('Save');
+  await phone.sees(/Your earlier try was saved after all/);
+  await phone.picture('AlreadySent');
+  expect(await amounts()).toEqual([500]);
+
+  await phone.tap('Save');
+  await phone.sees('Saved');
+  expect(await amounts()).toEqual([50, 500]);
 });

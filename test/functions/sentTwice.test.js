@@ -12,6 +12,21 @@ const SPENT = {
   resetPassword: 'code-wrong',
 };
 
+const ADDITIONS = [
+  'addPayAdjustment',
+  'adjustBalance',
+  'enterLeave',
+  'markAttendance',
+  'postAnnouncement',
+  'questionDay',
+  'raiseTicket',
+  'replyToTicket',
+  'reportForgottenCheckOut',
+  'requestCorrection',
+  'requestLeave',
+  'saveShift',
+];
+
 async function everything() {
   const companies = await adapters.db.collection('companies').listDocuments();
   const contents = await Promise.all(
@@ -20,7 +35,7 @@ async function everything() {
   return contents.map((documents) => mapValues(documents, (fields) => omit(fields, ['attempt'])));
 }
 
-beforeAll(emptyDatabase);
+beforeEach(emptyDatabase);
 
 test('any call sent again, as after a lost reply, changes nothing more', async () => {
   const played = new Set();
@@ -43,4 +58,20 @@ test('any call sent again, as after a lost reply, changes nothing more', async (
       Object.keys(auditTexts.kinds),
     ),
   ).toEqual([]);
+});
+
+test('a new record that is edited and sent again is never confirmed without its changes', async () => {
+  const refused = new Set();
+  await playEveryCallable(async (who, name, input) => {
+    const first = await who.must(name, input);
+    if (!ADDITIONS.includes(name)) return first;
+    const afterFirst = await everything();
+    const edited = { ...input, reason: 'Edited', body: 'Edited', break_minutes: 5 };
+
+    expect([name, await who.call(name, edited)]).toEqual([name, { error: 'already-sent' }]);
+    expect(await everything(), name).toEqual(afterFirst);
+    refused.add(name);
+    return first;
+  });
+  expect([...refused].sort()).toEqual(ADDITIONS);
 });

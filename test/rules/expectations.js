@@ -48,6 +48,7 @@ export const COMPANY_RULES = {
     only: { announcements: [] },
     change: { announcements: ['a'] },
   },
+  receipts: serverOnly,
   reviews: readBy(MANAGER),
   sessions: ownedByField,
   shifts: ownedByField,
