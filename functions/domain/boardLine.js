@@ -16,16 +16,16 @@ function openWork({ sessions, shifts }) {
   const open = sessions.find(isOpen);
   if (!open) return null;
   const late = sumBy(sessions, ({ date, late_minutes }) => (date === open.date ? late_minutes : 0));
-  return { ...open, late, until: autoCloseTime(open, shifts) };
+  return { late, until: autoCloseTime(open, shifts), ...open };
 }
 
 /** `missed` says that its end makes the member absent, unless something changes first. */
 const withOutcome = (shift, { sessions, days }) => ({
-  ...shift,
   attended: sessions.some((session) => overlaps(spanOf(session), shift)),
   missed:
     days[shift.date].absent_from === shift.end &&
     !sessions.some(({ check_out }) => check_out > shift.start),
+  ...shift,
 });
 
 export function boardLine(records, now, timezone) {

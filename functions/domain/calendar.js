@@ -7,6 +7,7 @@ import { getISODay } from 'date-fns/getISODay';
 import { isValid } from 'date-fns/isValid';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import { parseISO } from 'date-fns/parseISO';
+import { memoize } from 'es-toolkit';
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
@@ -33,7 +34,7 @@ export const monthOf = (date) => date.slice(0, 7);
 
 export const firstOfMonth = (month) => `${month}-01`;
 
-export const lastOfMonth = (month) => toDateText(lastDayOfMonth(parseISO(month)));
+export const lastOfMonth = memoize((month) => toDateText(lastDayOfMonth(parseISO(month))));
 
 export const datesOfMonth = (month) => datesFrom(firstOfMonth(month), lastOfMonth(month));
 

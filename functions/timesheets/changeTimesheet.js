@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { difference, isEqual, pickBy } from 'es-toolkit';
 import { timesheetRef } from '../core/documents.js';
 import { closeForgotten } from '../domain/hours/autoClose.js';
 import { requireUnlocked } from '../domain/locks.js';
@@ -24,6 +24,8 @@ export const timesheetReads = ({ docs, now }, { memberId, ...reach }) => [
   docs.presence.doc(memberId),
   ...monthsToRead(reach, now).map((month) => timesheetRef(docs, memberId, month)),
 ];
+
+const hasWorkOrLeave = ({ sessions, leave }) => sessions.length + leave.length > 0;
 
 function writeMonth(txn, { company, now }, { ref, memberId, month, before }, after) {
   if (isEqual(before, after)) return;
@@ -59,7 +61,7 @@ export async function changeTimesheet(txn, context, target, change) {
     const byMonth = splitByMonth(after);
 
     // A long leave or work period can carry a change into a month that is not loaded yet.
-    const beyond = Object.keys(byMonth).filter((month) => !months.includes(month));
+    const beyond = difference(Object.keys(pickBy(byMonth, hasWorkOrLeave)), months);
     if (beyond.length > 0) {
       const earlier = splitByMonth(calculate(before, company.timezone));
       const reached = beyond.filter((month) => !isEqual(earlier[month], byMonth[month]));

@@ -35,7 +35,7 @@ export function writePresence(
   };
   if (presence && isEqual(fresh, pick(presence, Object.keys(fresh)))) return;
 
-  txn.patch(docs.presence.doc(memberId), fresh);
+  txn.set(docs.presence.doc(memberId), { ...presence, ...fresh });
   if (knowsLine && fresh.line !== (presence?.line ?? null)) {
     writeEntry(txn, docs.board, memberId, fresh.line);
   }
