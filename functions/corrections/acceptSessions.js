@@ -1,10 +1,11 @@
 import { groupBy } from 'es-toolkit';
 import { managers } from '../core/access.js';
+import { allEnded } from '../core/allEnded.js';
 import { inTransaction } from '../core/transaction.js';
 import { acceptanceInput } from '../domain/inputs/corrections.js';
 import { refuse } from '../domain/refusal.js';
 import { accepted } from '../domain/review.js';
-import { changeTimesheet, timesheetReads } from '../timesheets/changeTimesheet.js';
+import { changeTimesheet } from '../timesheets/changeTimesheet.js';
 
 export async function accept(txn, context, sessions) {
   const { caller } = context;
@@ -15,14 +16,11 @@ export async function accept(txn, context, sessions) {
       around: own.map(({ check_in }) => check_in),
     }),
   );
-  await txn.read(...targets.flatMap((target) => timesheetReads(context, target)));
-
-  for (const target of targets) {
-    await changeTimesheet(txn, context, target, (records) => ({
-      ...records,
-      sessions: records.sessions.map((one) => (ids.has(one.id) ? accepted(one, caller.id) : one)),
-    }));
-  }
+  const change = (records) => ({
+    ...records,
+    sessions: records.sessions.map((one) => (ids.has(one.id) ? accepted(one, caller.id) : one)),
+  });
+  await allEnded(targets.map((target) => changeTimesheet(txn, context, target, change)));
 }
 
 /** Takes sessions off the review queue as they are. */
