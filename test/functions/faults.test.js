@@ -103,7 +103,8 @@ describe('when a function is killed half-way', () => {
     await importAll(people(100));
     await callAndKill(manager, 'calculatePayroll', { month }, { time, commits: 2 });
 
-    expect(await countOf(company.docs.payrollRows)).toBeGreaterThan(0);
+    // The rows go in two commits at once, and either or both may have landed.
+    expect([50, 250, 300]).toContain(await countOf(company.docs.payrollRows));
     expect(await manager.must('getPayroll', { month })).toMatchObject({
       run: { status: 'calculating' },
       rows: [],

@@ -87,7 +87,9 @@ async function storedRecords(person) {
   };
 }
 
-const figuresOf = (records, month) => omit(withinMonth(records, month), ['shifts']);
+// Only a timesheet knows which request made a shift.
+const shiftsOf = ({ shifts }) => shifts.map((shift) => omit(shift, ['request_id']));
+const figuresOf = (records, month) => withinMonth({ ...records, shifts: shiftsOf(records) }, month);
 
 beforeAll(async () => {
   await emptyDatabase();
@@ -97,7 +99,7 @@ beforeAll(async () => {
 test('after any order of scans, edits and jobs, the stored figures equal a fresh calculation', async () => {
   const property = fc.asyncProperty(
     fc.array(plan, { maxLength: 10 }),
-    fc.array(step, { maxLength: 30, size: 'max' }),
+    fc.array(step, { minLength: 15, maxLength: 30 }),
     async (plans, steps) => {
       const person = await company.hire();
       for (const { kind, ...details } of plans) await ACTIONS[kind](person, PLANNING, details);
@@ -118,7 +120,7 @@ test('after any order of scans, edits and jobs, the stored figures equal a fresh
       for (const month of ['2026-06', '2026-07']) {
         const stored = await readTimesheet(company, person, month);
         expect(figuresOf(stored, month)).toEqual(figuresOf(fresh, month));
-        expect(stored.shifts).toMatchObject(splitByMonth(fresh)[month]?.shifts ?? []);
+        expect(shiftsOf(stored)).toEqual(splitByMonth(fresh)[month]?.shifts ?? []);
         // A screen reads only this one month.
         expect(figuresOf(calculate(stored, ZONE), month)).toEqual(figuresOf(fresh, month));
       }
